@@ -1,0 +1,67 @@
+import Mapbox from '@rnmapbox/maps';
+import { useMemo, useRef } from 'react';
+import { calculateMapBounds } from './mapBounds';
+
+/** Call it only with a token: on Android, any Mapbox call without one crashes the app. */
+export async function configureMapbox(accessToken) {
+  await Mapbox.setAccessToken(accessToken);
+  Mapbox.setTelemetryEnabled(false);
+}
+
+export function MapView({
+  pins,
+  center: { lat, lon },
+  radiusKm,
+  isDark,
+  isInteractive = true,
+  onPressMap,
+  onLoadError,
+  style,
+}) {
+  const hasLoadedRef = useRef(false);
+  // A new `bounds` object moves the camera, which would undo the user's panning on each render.
+  const bounds = useMemo(() => {
+    const { north, south, east, west } = calculateMapBounds({ lat, lon }, radiusKm);
+    return { ne: [east, north], sw: [west, south] };
+  }, [lat, lon, radiusKm]);
+
+  function handlePress({ geometry: { coordinates } }) {
+    onPressMap?.({ lat: coordinates[1], lon: coordinates[0] });
+  }
+
+  function handleLoad() {
+    hasLoadedRef.current = true;
+  }
+
+  // Mapbox reports each failed tile. A map that has loaded stays usable without that tile.
+  function handleLoadingError() {
+    if (!hasLoadedRef.current) {
+      onLoadError();
+    }
+  }
+
+  return (
+    <Mapbox.MapView
+      style={style}
+      styleURL={isDark ? Mapbox.StyleURL.Dark : Mapbox.StyleURL.Light}
+      surfaceView={false}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      attributionEnabled
+      logoEnabled
+      onPress={handlePress}
+      onDidFinishLoadingMap={handleLoad}
+      onMapLoadingError={handleLoadingError}
+    >
+      <Mapbox.Camera defaultSettings={{ bounds }} bounds={bounds} animationDuration={0} />
+      {pins.map((pin) => (
+        <Mapbox.MarkerView key={pin.id} coordinate={[pin.lon, pin.lat]} allowOverlap>
+          {pin.element}
+        </Mapbox.MarkerView>
+      ))}
+    </Mapbox.MapView>
+  );
+}
