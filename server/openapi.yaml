@@ -1,0 +1,1140 @@
+# Generated from openapi/*.yaml by `npm run generate:openapi`. Do not edit.
+openapi: 3.0.3
+info:
+  title: Volea API
+  version: 1.0.0
+  description: "JSON is camelCase and instants are ISO 8601 UTC. Lengths count
+    Unicode code points. A list is `{ items, nextCursor }`. An error is RFC 9457
+    problem JSON with a stable `code`. An operation's tags are its cache tags: a
+    GET provides them and a write invalidates them. An operation needs a profile
+    unless it is public or has `x-allows-new-account`."
+security:
+  - bearerAuth: []
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Answers 200 while the database is reachable, and 503 otherwise.
+      security: []
+      responses:
+        '200':
+          description: The server is healthy.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - status
+                properties:
+                  status:
+                    type: string
+                    enum:
+                      - ok
+  /auth/challenges:
+    post:
+      operationId: createChallenge
+      summary: Starts a passkey ceremony. The challenge is single-use and expires
+        after 5 minutes.
+      description: 'Error codes: INVALID_RECOVERY_CODE, RATE_LIMITED.'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - purpose
+              properties:
+                purpose:
+                  type: string
+                  enum:
+                    - registration
+                    - authentication
+                recoveryCode:
+                  type: string
+                  minLength: 1
+                  maxLength: 100
+                  description: With `registration`, adds the passkey to the account that owns this
+                    code. Case, spaces and hyphens are ignored.
+      responses:
+        '200':
+          description: WebAuthn options for the platform's passkey API.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - challengeId
+                  - options
+                properties:
+                  challengeId:
+                    $ref: '#/components/schemas/Id'
+                  options:
+                    type: object
+                    additionalProperties: true
+        default:
+          $ref: '#/components/responses/Problem'
+  /auth/session:
+    post:
+      operationId: createSession
+      summary: Verifies the passkey and signs in.
+      description: 'Error codes: INVALID_CHALLENGE, INVALID_CREDENTIAL,
+        INVALID_RECOVERY_CODE, ACCOUNT_SUSPENDED.'
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - challengeId
+                - credential
+              properties:
+                challengeId:
+                  $ref: '#/components/schemas/Id'
+                credential:
+                  type: object
+                  required:
+                    - id
+                  additionalProperties: true
+                  properties:
+                    id:
+                      type: string
+                      minLength: 1
+                      maxLength: 1400
+      responses:
+        '200':
+          description: The session token and its user.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - token
+                  - user
+                properties:
+                  token:
+                    type: string
+                  user:
+                    $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: deleteSession
+      summary: Revokes the caller's token and closes its sockets.
+      x-allows-new-account: true
+      responses:
+        '204':
+          description: Signed out.
+        default:
+          $ref: '#/components/responses/Problem'
+  /me/recovery-code:
+    post:
+      operationId: createRecoveryCode
+      summary: Issues a recovery code that registers one new passkey, replacing any
+        earlier code.
+      tags:
+        - Me
+      responses:
+        '201':
+          description: The code. Only its hash is stored.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - recoveryCode
+                properties:
+                  recoveryCode:
+                    type: string
+                    example: K7M4Q-9XW2T-B3NHD-5RZ8E
+        default:
+          $ref: '#/components/responses/Problem'
+  /cities:
+    get:
+      operationId: listCities
+      summary: Suggests cities for typed text, which may be "city, region" or "city,
+        country".
+      description: Exact matches come first, then cities in `timeZone`, then the
+        largest. Saving the text without a `cityId` resolves to the first item
+        if that has `isExactMatch`.
+      x-allows-new-account: true
+      parameters:
+        - name: query
+          in: query
+          required: true
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 120
+        - name: timeZone
+          in: query
+          schema:
+            $ref: '#/components/schemas/TimeZoneName'
+      responses:
+        '200':
+          description: At most 8 suggestions, named in the caller's locale. There is no
+            second page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/City'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Problem'
+  /home:
+    get:
+      operationId: getHome
+      summary: Every section of the Home screen.
+      tags:
+        - Me
+        - Matches
+        - Results
+        - Events
+        - Friends
+        - Comments
+        - Notifications
+      responses:
+        '200':
+          description: The sections.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+        default:
+          $ref: '#/components/responses/Problem'
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: The inbox, newest first, in the caller's locale and time zone.
+      tags:
+        - Notifications
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of notifications.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Notification'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Problem'
+  /notifications/unread-counts:
+    get:
+      operationId: getUnreadCounts
+      tags:
+        - Notifications
+      responses:
+        '200':
+          description: The badges. Only the 100 newest unread notifications are counted.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCounts'
+        default:
+          $ref: '#/components/responses/Problem'
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      summary: Marks notifications as read; all of them when the body has no filter.
+      tags:
+        - Notifications
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                ids:
+                  type: array
+                  maxItems: 100
+                  items:
+                    $ref: '#/components/schemas/Id'
+                tab:
+                  $ref: '#/components/schemas/NotificationTab'
+      responses:
+        '204':
+          description: Marked.
+        default:
+          $ref: '#/components/responses/Problem'
+  /players:
+    get:
+      operationId: listPlayers
+      summary: Finds opponents, nearest first, then most recently active.
+      description: '`name` searches every player and ignores the other filters.
+        Without it, a caller with no coordinates gets LOCATION_REQUIRED.'
+      tags:
+        - Players
+      parameters:
+        - name: level
+          in: query
+          description: Defaults to the caller's level.
+          schema:
+            $ref: '#/components/schemas/Level'
+        - name: includeAdjacentLevels
+          in: query
+          schema:
+            type: boolean
+            default: false
+        - name: km
+          in: query
+          description: The search covers the smaller of this and the caller's `radiusKm`.
+          schema:
+            $ref: '#/components/schemas/SearchRadiusKm'
+        - name: overlap
+          in: query
+          description: Only players who share at least 60 minutes of one day with the
+            caller.
+          schema:
+            type: boolean
+            default: false
+        - name: name
+          in: query
+          schema:
+            type: string
+            maxLength: 120
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of players.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/PlayerListItem'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Problem'
+  /players/{id}:
+    get:
+      operationId: getPlayer
+      description: 'Error codes: PLAYER_NOT_FOUND, also for a blocked, suspended or
+        deleted player.'
+      tags:
+        - Players
+        - Friends
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The player's public profile.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Player'
+        default:
+          $ref: '#/components/responses/Problem'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+        - Me
+      x-allows-new-account: true
+      responses:
+        '200':
+          description: The caller.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Problem'
+  /me/profile:
+    put:
+      operationId: updateProfile
+      summary: Saves the profile. An unknown city is saved without coordinates.
+      description: 'Error codes: INVALID_AVAILABILITY with `blockIndex`, UNKNOWN_CITY
+        for a `cityId`.'
+      tags:
+        - Me
+        - Players
+        - Matches
+        - Results
+        - Events
+      x-allows-new-account: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - displayName
+                - city
+                - timeZone
+                - radiusKm
+                - racquet
+                - surface
+                - level
+                - availability
+              properties:
+                displayName:
+                  type: string
+                  minLength: 1
+                  maxLength: 40
+                description:
+                  type: string
+                  maxLength: 500
+                  default: ''
+                city:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                cityId:
+                  $ref: '#/components/schemas/NullableCityId'
+                timeZone:
+                  $ref: '#/components/schemas/TimeZoneName'
+                radiusKm:
+                  $ref: '#/components/schemas/SearchRadiusKm'
+                racquet:
+                  $ref: '#/components/schemas/Racquet'
+                surface:
+                  $ref: '#/components/schemas/PreferredSurface'
+                level:
+                  $ref: '#/components/schemas/Level'
+                availability:
+                  type: array
+                  maxItems: 28
+                  items:
+                    $ref: '#/components/schemas/AvailabilityBlock'
+      responses:
+        '200':
+          description: The caller.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Problem'
+  /me/settings:
+    patch:
+      operationId: updateSettings
+      tags:
+        - Me
+        - Players
+        - Matches
+        - Results
+        - Events
+        - Notifications
+      x-allows-new-account: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                locale:
+                  $ref: '#/components/schemas/Locale'
+                radiusKm:
+                  $ref: '#/components/schemas/SearchRadiusKm'
+                mutedNotificationCategories:
+                  type: array
+                  maxItems: 12
+                  uniqueItems: true
+                  items:
+                    $ref: '#/components/schemas/NotificationCategory'
+      responses:
+        '200':
+          description: The caller.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Problem'
+  /me/push-token:
+    put:
+      operationId: updatePushToken
+      x-allows-new-account: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - pushToken
+              properties:
+                pushToken:
+                  type: string
+                  nullable: true
+                  maxLength: 4096
+      responses:
+        '204':
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+  parameters:
+    Id:
+      name: id
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/Id'
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema:
+        type: string
+        maxLength: 2000
+    Limit:
+      name: limit
+      in: query
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 100
+        default: 20
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: A repeated request with the same key returns what the first one created.
+      schema:
+        type: string
+        minLength: 1
+        maxLength: 200
+  responses:
+    Problem:
+      description: The request failed.
+      content:
+        application/problem+json:
+          schema:
+            $ref: '#/components/schemas/Problem'
+  schemas:
+    Id:
+      type: string
+      format: uuid
+    Instant:
+      type: string
+      format: date-time
+    NextCursor:
+      type: string
+      nullable: true
+      description: Null on the last page.
+    Level:
+      type: string
+      enum:
+        - amateur
+        - semi_pro
+        - pro
+    Locale:
+      type: string
+      enum:
+        - en
+        - es
+    AvailabilityBlock:
+      type: object
+      description: Wall-clock times on a weekday. Day 0 is Sunday.
+      required:
+        - day
+        - start
+        - end
+      properties:
+        day:
+          type: integer
+          minimum: 0
+          maximum: 6
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        end:
+          type: string
+          pattern: ^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$
+    PlayerSummary:
+      type: object
+      required:
+        - id
+        - displayName
+        - level
+        - isDeleted
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        displayName:
+          type: string
+          nullable: true
+          description: Null for a deleted player.
+        level:
+          type: string
+          nullable: true
+          enum:
+            - amateur
+            - semi_pro
+            - pro
+            - null
+        isDeleted:
+          type: boolean
+    NullablePlayerSummary:
+      type: object
+      nullable: true
+      required:
+        - id
+        - displayName
+        - level
+        - isDeleted
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        displayName:
+          type: string
+          nullable: true
+          description: Null for a deleted player.
+        level:
+          type: string
+          nullable: true
+          enum:
+            - amateur
+            - semi_pro
+            - pro
+            - null
+        isDeleted:
+          type: boolean
+    Problem:
+      type: object
+      required:
+        - title
+        - status
+        - code
+      additionalProperties: true
+      properties:
+        title:
+          type: string
+        status:
+          type: integer
+        code:
+          type: string
+        detail:
+          type: string
+    NullableCityId:
+      type: string
+      nullable: true
+      pattern: ^[0-9]{1,9}$
+    City:
+      type: object
+      required:
+        - id
+        - name
+        - region
+        - countryCode
+        - country
+        - lat
+        - lon
+        - timeZone
+        - isExactMatch
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        region:
+          type: string
+        countryCode:
+          type: string
+        country:
+          type: string
+        lat:
+          type: number
+        lon:
+          type: number
+        timeZone:
+          type: string
+        isExactMatch:
+          type: boolean
+    HomeEventsSections:
+      type: object
+    HomeFeedSections:
+      type: object
+    Home:
+      allOf:
+        - $ref: '#/components/schemas/HomeNotificationsSections'
+        - $ref: '#/components/schemas/HomeMatchesSections'
+        - $ref: '#/components/schemas/HomeRankingSections'
+        - $ref: '#/components/schemas/HomeEventsSections'
+        - $ref: '#/components/schemas/HomeFeedSections'
+    HomeMatchesSections:
+      type: object
+    NotificationCategory:
+      type: string
+      enum:
+        - invitation
+        - matchUpdate
+        - resultToValidate
+        - dispute
+        - resultValidated
+        - comment
+        - friend
+        - club
+        - bookingReminder
+        - bookingUpdate
+        - nearbyEvent
+        - savedEvent
+    NotificationTab:
+      type: string
+      enum:
+        - Home
+        - Find
+        - Matches
+        - Clubs
+        - Profile
+    Notification:
+      type: object
+      description: Also the payload of a push and of the `notification` socket event.
+      required:
+        - id
+        - type
+        - category
+        - tab
+        - actor
+        - title
+        - body
+        - link
+        - actions
+        - isRead
+        - shouldAlert
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        type:
+          type: string
+        category:
+          $ref: '#/components/schemas/NotificationCategory'
+        tab:
+          $ref: '#/components/schemas/NotificationTab'
+        actor:
+          $ref: '#/components/schemas/NullablePlayerSummary'
+        title:
+          type: string
+        body:
+          type: string
+        link:
+          type: string
+          description: The app path of its subject.
+        actions:
+          type: array
+          description: Buttons; empty once the subject has been answered.
+          items:
+            $ref: '#/components/schemas/NotificationAction'
+        isRead:
+          type: boolean
+        shouldAlert:
+          type: boolean
+          description: Unread and not in a muted category, so background fetch displays it.
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+    NotificationAction:
+      type: object
+      description: Pressing the button POSTs `body` to the API path `path`.
+      required:
+        - id
+        - title
+        - path
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        path:
+          type: string
+        body:
+          type: object
+          additionalProperties: true
+    UnreadCounts:
+      type: object
+      required:
+        - total
+        - byTab
+      properties:
+        total:
+          type: integer
+        byTab:
+          type: object
+          required:
+            - Home
+            - Find
+            - Matches
+            - Clubs
+            - Profile
+          properties:
+            Home:
+              type: integer
+            Find:
+              type: integer
+            Matches:
+              type: integer
+            Clubs:
+              type: integer
+            Profile:
+              type: integer
+    HomeNotificationsSections:
+      type: object
+      required:
+        - unreadNotificationCount
+      properties:
+        unreadNotificationCount:
+          type: integer
+    PlayerListItem:
+      type: object
+      required:
+        - id
+        - displayName
+        - level
+        - isDeleted
+        - city
+        - points
+        - distanceKm
+        - isSameCity
+        - sharedBlocks
+        - nextSharedTime
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        displayName:
+          type: string
+        level:
+          $ref: '#/components/schemas/Level'
+        isDeleted:
+          type: boolean
+        city:
+          type: string
+        points:
+          type: integer
+        distanceKm:
+          type: number
+          nullable: true
+          description: Between city centres, to 0.1 km. Null when either player has no
+            coordinates.
+        isSameCity:
+          type: boolean
+        sharedBlocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvailabilityBlock'
+        nextSharedTime:
+          type: string
+          format: date-time
+          nullable: true
+    Player:
+      allOf:
+        - $ref: '#/components/schemas/PlayerListItem'
+        - type: object
+          required:
+            - description
+            - racquet
+            - surface
+            - availability
+            - matchCount
+            - winCount
+            - friendship
+          properties:
+            description:
+              type: string
+            racquet:
+              $ref: '#/components/schemas/Racquet'
+            surface:
+              $ref: '#/components/schemas/PreferredSurface'
+            availability:
+              type: array
+              items:
+                $ref: '#/components/schemas/AvailabilityBlock'
+            matchCount:
+              type: integer
+            winCount:
+              type: integer
+            friendship:
+              type: string
+              enum:
+                - none
+                - sent
+                - received
+                - accepted
+    TimeZoneName:
+      type: string
+      format: time-zone
+      maxLength: 64
+      example: Europe/Madrid
+    SearchRadiusKm:
+      type: integer
+      minimum: 1
+      maximum: 200
+    Racquet:
+      type: string
+      enum:
+        - power
+        - control
+        - spin
+        - all_round
+        - other
+    PreferredSurface:
+      type: string
+      enum:
+        - clay
+        - hard
+        - grass
+        - carpet
+        - any
+    User:
+      type: object
+      description: The caller's own account. The profile fields are null until `hasProfile`.
+      additionalProperties: false
+      required:
+        - id
+        - hasProfile
+        - displayName
+        - description
+        - city
+        - cityId
+        - country
+        - lat
+        - lon
+        - timeZone
+        - radiusKm
+        - racquet
+        - surface
+        - level
+        - availability
+        - points
+        - matchCount
+        - winCount
+        - locale
+        - mutedNotificationCategories
+        - hasRecoveryCode
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        hasProfile:
+          type: boolean
+        displayName:
+          type: string
+          nullable: true
+        description:
+          type: string
+        city:
+          type: string
+          nullable: true
+        cityId:
+          $ref: '#/components/schemas/NullableCityId'
+        country:
+          type: string
+          nullable: true
+          description: In the user's locale.
+        lat:
+          type: number
+          nullable: true
+        lon:
+          type: number
+          nullable: true
+        timeZone:
+          type: string
+        radiusKm:
+          type: integer
+        racquet:
+          type: string
+          nullable: true
+          enum:
+            - power
+            - control
+            - spin
+            - all_round
+            - other
+            - null
+        surface:
+          type: string
+          nullable: true
+          enum:
+            - clay
+            - hard
+            - grass
+            - carpet
+            - any
+            - null
+        level:
+          type: string
+          nullable: true
+          enum:
+            - amateur
+            - semi_pro
+            - pro
+            - null
+        availability:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvailabilityBlock'
+        points:
+          type: integer
+        matchCount:
+          type: integer
+        winCount:
+          type: integer
+        locale:
+          $ref: '#/components/schemas/Locale'
+        mutedNotificationCategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotificationCategory'
+        hasRecoveryCode:
+          type: boolean
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+    HomeRankingSections:
+      type: object
+    SetScore:
+      type: object
+      description: Games (a, b) and tiebreak points (tbA, tbB). In a match, side a is
+        the creator.
+      additionalProperties: false
+      required:
+        - a
+        - b
+      properties:
+        a:
+          type: integer
+          minimum: 0
+          maximum: 99
+        b:
+          type: integer
+          minimum: 0
+          maximum: 99
+        tbA:
+          type: integer
+          minimum: 0
+          maximum: 99
+        tbB:
+          type: integer
+          minimum: 0
+          maximum: 99
+    Score:
+      type: array
+      maxItems: 10
+      items:
+        $ref: '#/components/schemas/SetScore'
+    MatchPoints:
+      type: object
+      nullable: true
+      required:
+        - winner
+        - loser
+      properties:
+        winner:
+          type: integer
+        loser:
+          type: integer
+    MatchResultFields:
+      type: object
+      required:
+        - resultVersion
+        - sets
+        - winnerId
+        - submittedBy
+        - submittedAt
+        - pendingPoints
+        - autoValidatesAt
+        - pointsAwarded
+        - validationSource
+        - disputedBy
+        - disputeReason
+        - correctedSets
+        - requiresOperator
+        - notPlayedBy
+        - autoCancelsAt
+      properties:
+        resultVersion:
+          type: integer
+          description: Incremented by each submission; 0 before the first.
+        sets:
+          $ref: '#/components/schemas/Score'
+        winnerId:
+          type: string
+          format: uuid
+          nullable: true
+        submittedBy:
+          type: string
+          format: uuid
+          nullable: true
+        submittedAt:
+          type: string
+          format: date-time
+          nullable: true
+        pendingPoints:
+          $ref: '#/components/schemas/MatchPoints'
+        autoValidatesAt:
+          type: string
+          format: date-time
+          nullable: true
+        pointsAwarded:
+          $ref: '#/components/schemas/MatchPoints'
+        validationSource:
+          type: string
+          nullable: true
+          enum:
+            - opponent
+            - timeout
+            - operator
+            - null
+        disputedBy:
+          type: string
+          format: uuid
+          nullable: true
+        disputeReason:
+          type: string
+          nullable: true
+        correctedSets:
+          type: array
+          nullable: true
+          description: The score of the dispute. Null when it says that the match was not
+            played.
+          items:
+            $ref: '#/components/schemas/SetScore'
+        requiresOperator:
+          type: boolean
+          description: Only the operator can settle or cancel this disputed match.
+        notPlayedBy:
+          type: string
+          format: uuid
+          nullable: true
+        autoCancelsAt:
+          type: string
+          format: date-time
+          nullable: true

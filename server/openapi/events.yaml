@@ -1,0 +1,5 @@
+paths: {}
+components:
+  schemas:
+    HomeEventsSections:
+      type: object

@@ -1,0 +1,5 @@
+paths: {}
+components:
+  schemas:
+    HomeFeedSections:
+      type: object

@@ -1,0 +1,5 @@
+paths: {}
+components:
+  schemas:
+    HomeMatchesSections:
+      type: object
