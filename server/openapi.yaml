@@ -152,6 +152,160 @@ paths:
                     example: K7M4Q-9XW2T-B3NHD-5RZ8E
         default:
           $ref: '#/components/responses/Problem'
+  /clubs/{id}/slots:
+    get:
+      operationId: getDaySlots
+      summary: Get the slots of every active court for one day. Members only.
+      tags:
+        - Bookings
+        - Courts
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: day
+          in: query
+          description: Club-local date. Defaults to today.
+          schema:
+            type: string
+            format: date
+      responses:
+        '200':
+          description: The slots of the day.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DaySlots'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/bookings-overview:
+    get:
+      operationId: getBookingsOverview
+      summary: Get one day's bookings with member names, closures and occupancy.
+        Admins only.
+      tags:
+        - Bookings
+        - Courts
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: day
+          in: query
+          description: Club-local date. Defaults to today.
+          schema:
+            type: string
+            format: date
+      responses:
+        '200':
+          description: The overview of the day.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingsOverview'
+        default:
+          $ref: '#/components/responses/Problem'
+  /bookings:
+    get:
+      operationId: listBookings
+      summary: List my bookings.
+      tags:
+        - Bookings
+        - Matches
+      parameters:
+        - name: tab
+          in: query
+          description: '`upcoming` has the active bookings that have not ended, soonest
+            first; `past` has the ended and the cancelled ones, latest first.'
+          schema:
+            type: string
+            enum:
+              - upcoming
+              - past
+            default: upcoming
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of bookings.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Booking'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createBooking
+      summary: Book a slot.
+      description: 403 `BOOKING_REQUIRES_MEMBERSHIP`. 409 `SLOT_TAKEN` with
+        `alternatives` (FreeSlot items), `BOOKING_LIMIT_REACHED` with
+        `bookings`, `COURT_CLOSED`. 422 `INVALID_SLOT`, `SLOT_STARTED`,
+        `COURT_DISABLED`, `BOOKING_NOT_OPEN`.
+      tags:
+        - Bookings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - courtId
+                - start
+              properties:
+                courtId:
+                  $ref: '#/components/schemas/Id'
+                start:
+                  $ref: '#/components/schemas/Instant'
+                memberId:
+                  type: string
+                  format: uuid
+                  description: Books for this member instead of the caller. Admins only.
+      responses:
+        '201':
+          description: The booking.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+        default:
+          $ref: '#/components/responses/Problem'
+  /bookings/{id}/cancel:
+    post:
+      operationId: cancelBooking
+      summary: Cancel my booking until `cancelUntil`, or as an admin any booking until
+        it ends.
+      description: 409 `CANCELLATION_CLOSED`. 422 `CANCELLATION_REASON_REQUIRED`.
+      tags:
+        - Bookings
+        - Matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                reason:
+                  type: string
+                  maxLength: 300
+                  description: Required to cancel as an admin. The member reads it.
+      responses:
+        '200':
+          description: The cancelled booking.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/Id'
   /cities:
     get:
       operationId: listCities
@@ -191,6 +345,228 @@ paths:
                       $ref: '#/components/schemas/City'
                   nextCursor:
                     $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/courts:
+    get:
+      operationId: listCourts
+      summary: List the courts of a club, disabled ones included. Members only.
+      tags:
+        - Courts
+      responses:
+        '200':
+          description: Every court, in one page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Court'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+    post:
+      operationId: createCourt
+      summary: Add a court. Admins only.
+      description: 422 `INVALID_OPENING_HOURS`, `COURT_LIMIT_REACHED`.
+      tags:
+        - Courts
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/CourtFields'
+                - type: object
+                  required:
+                    - name
+                    - surface
+                    - openFrom
+                    - openTo
+                    - slotMinutes
+      responses:
+        '201':
+          description: The court.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Court'
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+  /courts/{id}:
+    patch:
+      operationId: updateCourt
+      summary: Edit, disable or enable a court. Its bookings stay. Admins only.
+      description: 422 `INVALID_OPENING_HOURS`.
+      tags:
+        - Courts
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CourtFields'
+      responses:
+        '200':
+          description: The court.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Court'
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+  /clubs/{id}/court-preview:
+    get:
+      operationId: previewCourt
+      summary: Preview the slots of unsaved court settings. Admins only.
+      tags:
+        - Bookings
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: courtId
+          in: query
+          description: The court that is being edited.
+          schema:
+            $ref: '#/components/schemas/Id'
+        - name: openFrom
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/OpeningTime'
+        - name: openTo
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/OpeningTime'
+        - name: slotMinutes
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/SlotMinutes'
+        - name: active
+          in: query
+          schema:
+            type: boolean
+            default: true
+      responses:
+        '200':
+          description: The slots of one day.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourtPreview'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/closures:
+    get:
+      operationId: listClosures
+      summary: List the closures that have not ended, soonest first. Admins only.
+      tags:
+        - Courts
+      responses:
+        '200':
+          description: Every such closure, in one page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Closure'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+    post:
+      operationId: createClosure
+      summary: Close courts, cancel the future bookings in the way and notify their
+        members. Admins only.
+      description: 422 `INVALID_CLOSURE_PERIOD` with `reason`, `CLOSURE_LIMIT_REACHED`.
+      tags:
+        - Courts
+        - Bookings
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClosureInput'
+      responses:
+        '201':
+          description: The closure, with its first period.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Closure'
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+  /clubs/{id}/closures/preview:
+    post:
+      operationId: previewClosure
+      summary: Count the bookings that a closure would cancel. Stores nothing. Admins
+        only.
+      description: 422 `INVALID_CLOSURE_PERIOD` with `reason`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClosureInput'
+      responses:
+        '200':
+          description: The effect of the closure.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - affectedBookingCount
+                properties:
+                  affectedBookingCount:
+                    type: integer
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/Id'
+  /closures/{id}:
+    delete:
+      operationId: deleteClosure
+      summary: Reopen the courts of a closure. Admins only.
+      tags:
+        - Courts
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: periodId
+          in: query
+          description: Reopens only this week of a weekly closure.
+          schema:
+            $ref: '#/components/schemas/Id'
+      responses:
+        '204':
+          description: The courts are open again.
         default:
           $ref: '#/components/responses/Problem'
   /home:
@@ -646,6 +1022,239 @@ components:
           type: string
         detail:
           type: string
+    Booking:
+      type: object
+      required:
+        - id
+        - userId
+        - clubId
+        - clubName
+        - timeZone
+        - courtId
+        - courtName
+        - surface
+        - start
+        - end
+        - state
+        - createdAt
+        - cancelUntil
+        - canCancel
+        - cancellationReason
+        - remindAt
+        - matchId
+        - opponentName
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        userId:
+          $ref: '#/components/schemas/Id'
+        clubId:
+          $ref: '#/components/schemas/Id'
+        clubName:
+          type: string
+        timeZone:
+          type: string
+        courtId:
+          $ref: '#/components/schemas/Id'
+        courtName:
+          type: string
+        surface:
+          $ref: '#/components/schemas/CourtSurface'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        state:
+          type: string
+          enum:
+            - booked
+            - cancelled
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        cancelUntil:
+          $ref: '#/components/schemas/Instant'
+        canCancel:
+          type: boolean
+          description: Whether the member can still cancel.
+        cancellationReason:
+          type: string
+          nullable: true
+          description: Set when the club cancelled the booking.
+        remindAt:
+          $ref: '#/components/schemas/Instant'
+        matchId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The match that uses the booking.
+        opponentName:
+          type: string
+          nullable: true
+    Slot:
+      type: object
+      required:
+        - start
+        - end
+        - status
+      properties:
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        status:
+          type: string
+          enum:
+            - free
+            - booked
+            - mine
+            - past
+            - closed
+          description: '`closed` is a slot within a closure, or after `lastBookableDay`.'
+        closureLabel:
+          type: string
+    FreeSlot:
+      type: object
+      required:
+        - courtId
+        - courtName
+        - surface
+        - start
+        - end
+      properties:
+        courtId:
+          $ref: '#/components/schemas/Id'
+        courtName:
+          type: string
+        surface:
+          $ref: '#/components/schemas/CourtSurface'
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+    DaySlots:
+      type: object
+      required:
+        - day
+        - timeZone
+        - lastBookableDay
+        - maxFutureBookings
+        - cancellationCutoffMinutes
+        - myBookings
+        - courts
+      properties:
+        day:
+          type: string
+          format: date
+        timeZone:
+          type: string
+        lastBookableDay:
+          type: string
+          format: date
+        maxFutureBookings:
+          type: integer
+        cancellationCutoffMinutes:
+          type: integer
+        myBookings:
+          type: array
+          description: The caller's future bookings at the club, on any day.
+          items:
+            $ref: '#/components/schemas/Booking'
+        courts:
+          type: array
+          items:
+            type: object
+            required:
+              - id
+              - name
+              - surface
+              - slots
+            properties:
+              id:
+                $ref: '#/components/schemas/Id'
+              name:
+                type: string
+              surface:
+                $ref: '#/components/schemas/CourtSurface'
+              slots:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Slot'
+    BookingsOverview:
+      type: object
+      required:
+        - day
+        - timeZone
+        - lastBookableDay
+        - occupancyPercent
+        - courts
+      properties:
+        day:
+          type: string
+          format: date
+        timeZone:
+          type: string
+        lastBookableDay:
+          type: string
+          format: date
+        occupancyPercent:
+          type: integer
+          description: Booked slots as a percentage of the slots outside closures.
+        courts:
+          type: array
+          description: The active courts, and the disabled ones with a booking on that day.
+          items:
+            $ref: '#/components/schemas/OverviewCourt'
+    OverviewCourt:
+      type: object
+      required:
+        - id
+        - name
+        - surface
+        - active
+        - occupancyPercent
+        - slots
+        - bookings
+        - closures
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        surface:
+          $ref: '#/components/schemas/CourtSurface'
+        active:
+          type: boolean
+        occupancyPercent:
+          type: integer
+        slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/Slot'
+        bookings:
+          type: array
+          items:
+            type: object
+            required:
+              - id
+              - start
+              - end
+              - userId
+              - memberName
+            properties:
+              id:
+                $ref: '#/components/schemas/Id'
+              start:
+                $ref: '#/components/schemas/Instant'
+              end:
+                $ref: '#/components/schemas/Instant'
+              userId:
+                $ref: '#/components/schemas/Id'
+              memberName:
+                type: string
+        closures:
+          type: array
+          items:
+            $ref: '#/components/schemas/Closure'
     NullableCityId:
       type: string
       nullable: true
@@ -681,6 +1290,145 @@ components:
           type: string
         isExactMatch:
           type: boolean
+    CourtSurface:
+      type: string
+      enum:
+        - clay
+        - hard
+        - grass
+        - carpet
+    OpeningTime:
+      type: string
+      description: Wall-clock time in the club's time zone, from 00:00 to 24:00.
+      pattern: ^(([01]\d|2[0-3]):[0-5]\d|24:00)$
+    SlotMinutes:
+      type: integer
+      minimum: 30
+      maximum: 120
+    CourtFields:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 40
+          pattern: \S
+        surface:
+          $ref: '#/components/schemas/CourtSurface'
+        active:
+          type: boolean
+        openFrom:
+          $ref: '#/components/schemas/OpeningTime'
+        openTo:
+          $ref: '#/components/schemas/OpeningTime'
+        slotMinutes:
+          $ref: '#/components/schemas/SlotMinutes'
+    Court:
+      type: object
+      required:
+        - id
+        - clubId
+        - name
+        - surface
+        - active
+        - openFrom
+        - openTo
+        - slotMinutes
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        clubId:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        surface:
+          $ref: '#/components/schemas/CourtSurface'
+        active:
+          type: boolean
+        openFrom:
+          $ref: '#/components/schemas/OpeningTime'
+        openTo:
+          $ref: '#/components/schemas/OpeningTime'
+        slotMinutes:
+          $ref: '#/components/schemas/SlotMinutes'
+    CourtPreview:
+      type: object
+      required:
+        - slots
+        - affectedBookingCount
+      properties:
+        slots:
+          type: array
+          items:
+            type: object
+            required:
+              - start
+              - end
+            properties:
+              start:
+                $ref: '#/components/schemas/OpeningTime'
+              end:
+                $ref: '#/components/schemas/OpeningTime'
+        affectedBookingCount:
+          type: integer
+          description: Future bookings that these settings leave outside the slot grid.
+    ClosureInput:
+      type: object
+      required:
+        - courtIds
+        - label
+        - start
+        - end
+      properties:
+        courtIds:
+          type: array
+          minItems: 1
+          maxItems: 100
+          uniqueItems: true
+          items:
+            $ref: '#/components/schemas/Id'
+        label:
+          type: string
+          maxLength: 40
+          pattern: \S
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        repeatUntil:
+          type: string
+          format: date
+          description: Repeats the period weekly, at the same wall-clock times, through
+            this club-local date.
+    Closure:
+      type: object
+      description: A closure with one of its periods.
+      required:
+        - id
+        - periodId
+        - courtIds
+        - label
+        - start
+        - end
+        - repeatUntil
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        periodId:
+          $ref: '#/components/schemas/Id'
+        courtIds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Id'
+        label:
+          type: string
+        start:
+          $ref: '#/components/schemas/Instant'
+        end:
+          $ref: '#/components/schemas/Instant'
+        repeatUntil:
+          type: string
+          format: date
+          nullable: true
     HomeEventsSections:
       type: object
     HomeFeedSections:

@@ -1,1 +1,18 @@
-export const bookingProblems = {};
+export const bookingProblems = {
+  BOOKING_REQUIRES_MEMBERSHIP: { status: 403, title: 'Only members of the club can book' },
+  SLOT_TAKEN: { status: 409, title: 'Slot just taken' },
+  BOOKING_LIMIT_REACHED: { status: 409, title: 'Future booking limit reached' },
+  CANCELLATION_CLOSED: { status: 409, title: 'Cancellation deadline has passed' },
+  COURT_CLOSED: { status: 409, title: 'Court is closed during the slot' },
+  BOOKING_IN_USE: { status: 409, title: 'Booking already serves a match' },
+  BOOKING_NOT_USABLE: { status: 422, title: 'Booking cannot serve the match' },
+  INVALID_SLOT: { status: 422, title: 'Start is off the slot grid' },
+  SLOT_STARTED: { status: 422, title: 'Slot has already started' },
+  COURT_DISABLED: { status: 422, title: 'Court is disabled' },
+  BOOKING_NOT_OPEN: { status: 422, title: 'Booking for the day is not open yet' },
+  CANCELLATION_REASON_REQUIRED: { status: 422, title: 'Cancellation reason is required' },
+  INVALID_OPENING_HOURS: { status: 422, title: 'Opening hours hold no slot' },
+  COURT_LIMIT_REACHED: { status: 422, title: 'Court limit reached' },
+  INVALID_CLOSURE_PERIOD: { status: 422, title: 'Invalid closure period' },
+  CLOSURE_LIMIT_REACHED: { status: 422, title: 'Closure limit reached' },
+};

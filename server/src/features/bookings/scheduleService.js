@@ -1,0 +1,107 @@
+import { assertClubAdmin, assertClubMember } from '../clubs/service.js';
+import { addDays, getDayPeriod, getLocalDay } from '../courts/slots.js';
+import {
+  CANCELLATION_CUTOFF_MINUTES,
+  getLastBookableDay,
+  MAX_FUTURE_BOOKINGS,
+  toBooking,
+} from './bookingRules.js';
+import { listFutureBookings } from './queries.js';
+import { listCourtSchedules, listDisplayNames } from './scheduleQueries.js';
+import {
+  calculateOccupancyPercent,
+  getSlotStatus,
+  listFreeSlots,
+  listSlotUsage,
+} from './slotStatus.js';
+
+/** Loads one day (by default today) of `club`. Each court has its `slotUsage` and API `slots`. */
+async function loadClubDay(context, { club, requestedDay, viewerId }) {
+  const now = context.clock.now();
+  const { id: clubId, timeZone } = club;
+  const day = requestedDay ?? getLocalDay(now, timeZone);
+  const lastBookableDay = getLastBookableDay(now, timeZone);
+  const schedules = await listCourtSchedules(context.db, {
+    clubId,
+    ...getDayPeriod(day, timeZone),
+  });
+
+  const courts = schedules.map((court) => {
+    const slotUsage = listSlotUsage(court, day, timeZone);
+    const slots = slotUsage.map((slot) => ({
+      start: slot.start,
+      end: slot.end,
+      status: getSlotStatus(slot, { viewerId, now, isDayBookable: day <= lastBookableDay }),
+      closureLabel: slot.closure?.label,
+    }));
+    return { ...court, slotUsage, slots };
+  });
+  return { day, timeZone, lastBookableDay, courts };
+}
+
+export async function getDaySlots(context, { clubId, userId, day }) {
+  const now = context.clock.now();
+  const club = await assertClubMember(context, { clubId, userId });
+  const [clubDay, myBookings] = await Promise.all([
+    loadClubDay(context, { club, requestedDay: day, viewerId: userId }),
+    listFutureBookings(context.db, { userId, clubId, now }),
+  ]);
+  return {
+    ...clubDay,
+    maxFutureBookings: MAX_FUTURE_BOOKINGS,
+    cancellationCutoffMinutes: CANCELLATION_CUTOFF_MINUTES,
+    myBookings: myBookings.map((booking) => toBooking(booking, { viewerId: userId, now })),
+    courts: clubDay.courts
+      .filter((court) => court.active)
+      .map(({ id, name, surface, slots }) => ({ id, name, surface, slots })),
+  };
+}
+
+export async function getBookingsOverview(context, { clubId, userId, day }) {
+  const club = await assertClubAdmin(context, { clubId, userId });
+  const clubDay = await loadClubDay(context, { club, requestedDay: day, viewerId: userId });
+  const courts = clubDay.courts.filter((court) => court.active || court.bookings.length > 0);
+  const userIds = courts.flatMap((court) => court.bookings.map((booking) => booking.userId));
+  const members = await listDisplayNames(context.db, { userIds });
+  const namesById = new Map(members.map((member) => [member.id, member.displayName]));
+
+  return {
+    ...clubDay,
+    occupancyPercent: calculateOccupancyPercent(courts.flatMap((court) => court.slotUsage)),
+    courts: courts.map(({ id, name, surface, active, slots, slotUsage, bookings, closures }) => ({
+      id,
+      name,
+      surface,
+      active,
+      occupancyPercent: calculateOccupancyPercent(slotUsage),
+      slots,
+      bookings: bookings.map((booking) => ({
+        ...booking,
+        memberName: namesById.get(booking.userId),
+      })),
+      closures,
+    })),
+  };
+}
+
+/** Lists each free start time of `club` from `from` to `to`, both included, once. */
+export async function listClubFreeSlots(context, { club, from, to }) {
+  const now = context.clock.now();
+  const { id: clubId, name: clubName, timeZone } = club;
+  const firstDay = getLocalDay(from, timeZone);
+  const [lastDay] = [getLocalDay(to, timeZone), getLastBookableDay(now, timeZone)].sort();
+  if (lastDay < firstDay) return [];
+
+  const courts = await listCourtSchedules(context.db, {
+    clubId,
+    start: getDayPeriod(firstDay, timeZone).start,
+    end: getDayPeriod(lastDay, timeZone).end,
+  });
+  const freeSlots = [];
+  for (let day = firstDay; day <= lastDay; day = addDays(day, 1)) {
+    freeSlots.push(...listFreeSlots(courts, { day, timeZone, now }));
+  }
+  return freeSlots
+    .filter((slot) => slot.start >= from && slot.start <= to)
+    .map((slot) => ({ ...slot, clubId, clubName, timeZone }));
+}

@@ -1,0 +1,65 @@
+import { DateTime, Duration } from 'luxon';
+
+import { MINUTE_MS } from '../../utils/dates.js';
+
+/** Returns the date ('YYYY-MM-DD') on which `instant` falls in `timeZone`. */
+export function getLocalDay(instant, timeZone) {
+  return DateTime.fromJSDate(instant, { zone: timeZone }).toISODate();
+}
+
+export function addDays(day, dayCount) {
+  return DateTime.fromISO(day, { zone: 'utc' }).plus({ days: dayCount }).toISODate();
+}
+
+/** Converts a wall-clock `time` ('HH:MM', up to '24:00') on `day` in `timeZone` to a Date. */
+export function convertToInstant(day, time, timeZone) {
+  return DateTime.fromISO(`${day}T${time}`, { zone: timeZone }).toJSDate();
+}
+
+export function getDayPeriod(day, timeZone) {
+  return {
+    start: convertToInstant(day, '00:00', timeZone),
+    end: convertToInstant(day, '24:00', timeZone),
+  };
+}
+
+/** Periods are half-open: one that ends at 10:00 does not overlap one that starts at 10:00. */
+export function doPeriodsOverlap(first, second) {
+  return first.start < second.end && second.start < first.end;
+}
+
+/**
+ * Lists the `{ start, end }` slots of `court` on `day`. Only the opening and closing times are
+ * wall-clock times, so every slot lasts `slotMinutes` even across a daylight-saving change.
+ */
+export function listSlots(court, day, timeZone) {
+  const openingMs = convertToInstant(day, court.openFrom, timeZone).getTime();
+  const closingMs = convertToInstant(day, court.openTo, timeZone).getTime();
+  const slotMs = court.slotMinutes * MINUTE_MS;
+  const slots = [];
+  for (let startMs = openingMs; startMs + slotMs <= closingMs; startMs += slotMs) {
+    slots.push({ start: new Date(startMs), end: new Date(startMs + slotMs) });
+  }
+  return slots;
+}
+
+/** Returns the slot of `court` that begins at `start`, or undefined when `start` is off the grid. */
+export function findSlot(court, start, timeZone) {
+  const slots = listSlots(court, getLocalDay(start, timeZone), timeZone);
+  return slots.find((slot) => slot.start.getTime() === start.getTime());
+}
+
+/** Returns whether `period` has the start and the end of one slot of `court`. */
+export function isOnSlotGrid(court, period, timeZone) {
+  return findSlot(court, period.start, timeZone)?.end.getTime() === period.end.getTime();
+}
+
+/** Lists the slots of a day with no daylight-saving change as wall-clock 'HH:MM' times. */
+export function listSlotTimes({ openFrom, openTo, slotMinutes }) {
+  // On the epoch day in UTC, an instant's timestamp is its offset from midnight.
+  const formatTime = (instant) => Duration.fromMillis(instant.getTime()).toFormat('hh:mm');
+  return listSlots({ openFrom, openTo, slotMinutes }, '1970-01-01', 'utc').map((slot) => ({
+    start: formatTime(slot.start),
+    end: formatTime(slot.end),
+  }));
+}
