@@ -734,6 +734,29 @@ paths:
                 $ref: '#/components/schemas/Player'
         default:
           $ref: '#/components/responses/Problem'
+  /prizes:
+    get:
+      operationId: listPrizes
+      summary: The prizes on offer by `pointsRequired`, then retired ones that the
+        caller unlocked.
+      tags:
+        - Trophies
+      responses:
+        '200':
+          description: The prizes.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Prize'
+        default:
+          $ref: '#/components/responses/Problem'
   /me:
     get:
       operationId: getMe
@@ -873,6 +896,312 @@ paths:
       responses:
         '204':
           description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+  /ranking:
+    get:
+      operationId: listRanking
+      summary: Players by points, then wins. Players with equal points and wins share
+        a rank.
+      description: Scope `radius` answers 422 LOCATION_REQUIRED to a caller with no
+        coordinates.
+      tags:
+        - Results
+        - Me
+      parameters:
+        - name: scope
+          in: query
+          schema:
+            type: string
+            enum:
+              - all
+              - level
+              - radius
+            default: all
+        - name: start
+          in: query
+          description: With `me` and no cursor, the page starts three rows above the
+            caller's.
+          schema:
+            type: string
+            enum:
+              - top
+              - me
+            default: top
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of the ranking, and the caller's own entry.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RankingPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /matches/{id}/result:
+    post:
+      operationId: submitResult
+      summary: Submits the score of a played or disputed match, which starts the
+        opponent's 72 h.
+      description: '422 INVALID_SCORE has `setIndex` and `reason`: invalidGames,
+        missingTiebreak, unexpectedTiebreak, wrongTiebreakWinner,
+        invalidTiebreak, setAfterDecider or incompleteMatch. 409 is
+        INVALID_MATCH_STATE or OPERATOR_REQUIRED.'
+      tags:
+        - Matches
+        - Notifications
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - sets
+              properties:
+                sets:
+                  $ref: '#/components/schemas/Score'
+      responses:
+        '200':
+          description: The updated match.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+        default:
+          $ref: '#/components/responses/Problem'
+    put:
+      operationId: editResult
+      summary: Replaces the caller's own pending score. The opponent's 72 h start again.
+      tags:
+        - Matches
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - sets
+              properties:
+                sets:
+                  $ref: '#/components/schemas/Score'
+      responses:
+        '200':
+          description: The updated match.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+        default:
+          $ref: '#/components/responses/Problem'
+  /matches/{id}/validate:
+    post:
+      operationId: validateResult
+      summary: Confirms or disputes the score that the opponent submitted.
+      description: 409 RESULT_CHANGED when `resultVersion` is not the current one; 403
+        OWN_RESULT for the submitter.
+      tags:
+        - Matches
+        - Results
+        - Trophies
+        - Me
+        - Players
+        - Notifications
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - decision
+                - resultVersion
+              properties:
+                decision:
+                  type: string
+                  enum:
+                    - confirm
+                    - dispute
+                resultVersion:
+                  type: integer
+                  minimum: 0
+                reason:
+                  type: string
+                  maxLength: 300
+                  description: Required for a dispute.
+                sets:
+                  description: The corrected score. A dispute without it says that the match was
+                    not played.
+                  allOf:
+                    - $ref: '#/components/schemas/Score'
+      responses:
+        '200':
+          description: The updated match.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+        default:
+          $ref: '#/components/responses/Problem'
+  /matches/{id}/not-played:
+    post:
+      operationId: reportNotPlayed
+      summary: Says that the match was not played or not finished.
+      description: The match is cancelled when both players say so, or no result
+        follows in 72 h.
+      tags:
+        - Matches
+        - Notifications
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The updated match.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+        default:
+          $ref: '#/components/responses/Problem'
+  /results:
+    get:
+      operationId: listResults
+      summary: The caller's validated matches, latest first.
+      tags:
+        - Results
+      parameters:
+        - name: opponentId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of results.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/PlayerResult'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Problem'
+  /opponents:
+    get:
+      operationId: listOpponents
+      summary: The caller's opponents in validated matches, most frequent first.
+      tags:
+        - Results
+      parameters:
+        - name: name
+          in: query
+          allowReserved: true
+          schema:
+            type: string
+            maxLength: 120
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of opponents.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/OpponentRecord'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Problem'
+  /players/{id}/stats:
+    get:
+      operationId: getPlayerStats
+      summary: A player's statistics over their validated matches.
+      tags:
+        - Results
+        - Me
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The statistics.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlayerStats'
+        default:
+          $ref: '#/components/responses/Problem'
+  /players/{id}/trophies:
+    get:
+      operationId: listPlayerTrophies
+      summary: Every trophy, with the player's progress.
+      tags:
+        - Trophies
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The seven trophies.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/Trophy'
+        default:
+          $ref: '#/components/responses/Problem'
+  /me/trophies/seen:
+    post:
+      operationId: markTrophiesSeen
+      summary: Clears `isNew` of the given trophies, on every device of the caller.
+      tags:
+        - Trophies
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - codes
+              properties:
+                codes:
+                  type: array
+                  maxItems: 7
+                  items:
+                    $ref: '#/components/schemas/TrophyCode'
+      responses:
+        '204':
+          description: The trophies are no longer new.
         default:
           $ref: '#/components/responses/Problem'
 components:
@@ -1637,6 +1966,35 @@ components:
                 - sent
                 - received
                 - accepted
+    Prize:
+      type: object
+      required:
+        - id
+        - title
+        - description
+        - pointsRequired
+        - unlockedAt
+        - claimInstructions
+        - isRetired
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        title:
+          type: string
+        description:
+          type: string
+        pointsRequired:
+          type: integer
+        unlockedAt:
+          type: string
+          format: date-time
+          nullable: true
+        claimInstructions:
+          type: string
+          nullable: true
+          description: Null while the prize is locked, and after it is retired.
+        isRetired:
+          type: boolean
     TimeZoneName:
       type: string
       format: time-zone
@@ -1766,8 +2124,76 @@ components:
           type: boolean
         createdAt:
           $ref: '#/components/schemas/Instant'
+    RankingEntry:
+      allOf:
+        - $ref: '#/components/schemas/PlayerSummary'
+        - type: object
+          required:
+            - rank
+            - points
+            - winCount
+          properties:
+            rank:
+              type: integer
+            points:
+              type: integer
+            winCount:
+              type: integer
+    RankingPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - isFirstPage
+        - currentPlayer
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/RankingEntry'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        isFirstPage:
+          type: boolean
+          description: Whether `items` starts with the leader.
+        currentPlayer:
+          allOf:
+            - $ref: '#/components/schemas/RankingEntry'
+            - type: object
+              required:
+                - nextRank
+                - pointsToNextRank
+              properties:
+                nextRank:
+                  type: integer
+                  nullable: true
+                  description: Null at rank 1.
+                pointsToNextRank:
+                  type: integer
+                  nullable: true
+                  description: 0 when the next rank has equal points and more wins.
+    PlayerRank:
+      type: object
+      description: Within the caller's radius for a player who lives inside it, else
+        among all.
+      required:
+        - position
+        - scope
+      properties:
+        position:
+          type: integer
+        scope:
+          type: string
+          enum:
+            - radius
+            - all
     HomeRankingSections:
       type: object
+      required:
+        - rank
+      properties:
+        rank:
+          $ref: '#/components/schemas/PlayerRank'
     SetScore:
       type: object
       description: Games (a, b) and tiebreak points (tbA, tbB). In a match, side a is
@@ -1886,3 +2312,200 @@ components:
           type: string
           format: date-time
           nullable: true
+    PlayerResult:
+      type: object
+      description: A validated match from the caller's side, who is side a of `sets`.
+      required:
+        - matchId
+        - scheduledAt
+        - opponent
+        - sets
+        - isWin
+        - points
+      properties:
+        matchId:
+          $ref: '#/components/schemas/Id'
+        scheduledAt:
+          $ref: '#/components/schemas/Instant'
+        opponent:
+          $ref: '#/components/schemas/PlayerSummary'
+        sets:
+          $ref: '#/components/schemas/Score'
+        isWin:
+          type: boolean
+        points:
+          type: integer
+    OpponentRecord:
+      type: object
+      description: The wins and losses against `player`.
+      required:
+        - player
+        - matchCount
+        - winCount
+        - lossCount
+      properties:
+        player:
+          $ref: '#/components/schemas/PlayerSummary'
+        matchCount:
+          type: integer
+        winCount:
+          type: integer
+        lossCount:
+          type: integer
+    WinLossRecord:
+      type: object
+      required:
+        - winCount
+        - lossCount
+      properties:
+        winCount:
+          type: integer
+        lossCount:
+          type: integer
+    PlayerStats:
+      type: object
+      required:
+        - player
+        - rank
+        - points
+        - matchCount
+        - winCount
+        - lossCount
+        - winPercent
+        - currentStreak
+        - longestWinStreak
+        - sets
+        - tiebreaks
+        - decidingSets
+        - afterLosingFirstSet
+        - byOpponentLevel
+        - trend
+        - frequentOpponents
+        - headToHead
+      properties:
+        player:
+          $ref: '#/components/schemas/PlayerSummary'
+        rank:
+          $ref: '#/components/schemas/PlayerRank'
+        points:
+          type: integer
+        matchCount:
+          type: integer
+        winCount:
+          type: integer
+        lossCount:
+          type: integer
+        winPercent:
+          type: integer
+        currentStreak:
+          type: object
+          nullable: true
+          required:
+            - isWin
+            - matchCount
+          properties:
+            isWin:
+              type: boolean
+            matchCount:
+              type: integer
+        longestWinStreak:
+          type: integer
+        sets:
+          $ref: '#/components/schemas/WinLossRecord'
+        tiebreaks:
+          $ref: '#/components/schemas/WinLossRecord'
+        decidingSets:
+          $ref: '#/components/schemas/WinLossRecord'
+        afterLosingFirstSet:
+          $ref: '#/components/schemas/WinLossRecord'
+        byOpponentLevel:
+          type: object
+          description: By the opponent's level when the match was accepted.
+          required:
+            - amateur
+            - semi_pro
+            - pro
+          properties:
+            amateur:
+              $ref: '#/components/schemas/WinLossRecord'
+            semi_pro:
+              $ref: '#/components/schemas/WinLossRecord'
+            pro:
+              $ref: '#/components/schemas/WinLossRecord'
+        trend:
+          type: array
+          description: The last 10 matches by `scheduledAt`, oldest first.
+          items:
+            type: object
+            required:
+              - matchId
+              - isWin
+              - points
+            properties:
+              matchId:
+                $ref: '#/components/schemas/Id'
+              isWin:
+                type: boolean
+              points:
+                type: integer
+        frequentOpponents:
+          type: array
+          description: Up to 10 opponents with 2 or more matches, most frequent first.
+          items:
+            $ref: '#/components/schemas/OpponentRecord'
+        headToHead:
+          type: object
+          nullable: true
+          description: Against the caller; null in the caller's own statistics.
+          required:
+            - viewerWinCount
+            - playerWinCount
+          properties:
+            viewerWinCount:
+              type: integer
+            playerWinCount:
+              type: integer
+    TrophyCode:
+      type: string
+      enum:
+        - first_match
+        - played_10
+        - played_50
+        - played_100
+        - wins_10
+        - wins_25
+        - streak_5
+    Trophy:
+      type: object
+      required:
+        - code
+        - title
+        - rule
+        - threshold
+        - progress
+        - earnedAt
+        - isNew
+      properties:
+        code:
+          $ref: '#/components/schemas/TrophyCode'
+        title:
+          type: string
+          description: In English; the app translates by `code`.
+        rule:
+          type: string
+          enum:
+            - matches_played
+            - wins
+            - streak
+        threshold:
+          type: integer
+        progress:
+          type: integer
+          description: From 0 to `threshold`.
+        earnedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isNew:
+          type: boolean
+          description: Earned by the caller and not yet marked as seen.
