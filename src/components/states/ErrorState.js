@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../../api';
+import { useIsOffline } from '../../hooks';
+import { CourtIllustration } from '../court/CourtIllustration';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({ error, onRetry, isCompact }) {
+  const { t } = useTranslation('common');
+  const isOffline = useIsOffline();
+  return (
+    <EmptyState
+      isCompact={isCompact}
+      illustration={<CourtIllustration isBallOut />}
+      icon={isOffline ? 'wifi-off' : 'alert-circle-outline'}
+      tone="neutral"
+      title={isOffline ? t('offline.title') : t('errorState.title')}
+      message={isOffline ? t('offline.message') : getErrorMessage(error)}
+      action={onRetry && { label: t('actions.retry'), icon: 'refresh', onPress: () => onRetry() }}
+    />
+  );
+}
