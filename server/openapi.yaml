@@ -347,6 +347,506 @@ paths:
                     $ref: '#/components/schemas/NextCursor'
         default:
           $ref: '#/components/responses/Problem'
+  /clubs/{id}/invitations:
+    get:
+      operationId: listClubInvitations
+      summary: A club's pending invitations, by name (admin)
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: name
+          in: query
+          schema:
+            type: string
+            maxLength: 120
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of invitations
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubInvitationPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createClubInvitation
+      summary: Create a personal single-use invitation, valid for 30 days (admin)
+      description: 'Errors: ALREADY_INVITED, ALREADY_MEMBER.'
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - name
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                memberNumber:
+                  type: string
+                  maxLength: 40
+                  default: ''
+      responses:
+        '201':
+          description: The invitation
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubInvitation'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/invitations/{invitationId}:
+    get:
+      operationId: getClubInvitation
+      summary: One pending invitation (admin)
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: invitationId
+          in: path
+          required: true
+          schema:
+            $ref: '#/components/schemas/Id'
+      responses:
+        '200':
+          description: The invitation
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubInvitation'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: revokeClubInvitation
+      summary: Revoke a pending invitation (admin)
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: invitationId
+          in: path
+          required: true
+          schema:
+            $ref: '#/components/schemas/Id'
+      responses:
+        '204':
+          description: Revoked
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/invitations/{invitationId}/renew:
+    post:
+      operationId: renewClubInvitation
+      summary: Make an invitation valid for 30 days from now, with the same code (admin)
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: invitationId
+          in: path
+          required: true
+          schema:
+            $ref: '#/components/schemas/Id'
+      responses:
+        '200':
+          description: The invitation
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubInvitation'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/invitation-renewals:
+    post:
+      operationId: renewExpiredClubInvitations
+      summary: Renew every expired invitation (admin)
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The number of renewed invitations
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - renewedCount
+                properties:
+                  renewedCount:
+                    type: integer
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/join-requests:
+    get:
+      operationId: listJoinRequests
+      summary: A club's join requests, newest first (admin)
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: name
+          in: query
+          schema:
+            type: string
+            maxLength: 120
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of join requests
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JoinRequestPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/join-requests/{requestId}/decision:
+    post:
+      operationId: decideJoinRequest
+      summary: Approve or reject one join request (admin)
+      description: 'Errors: INVITATION_NOT_MATCHING.'
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: requestId
+          in: path
+          required: true
+          schema:
+            $ref: '#/components/schemas/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - decision
+              properties:
+                decision:
+                  type: string
+                  enum:
+                    - approve
+                    - reject
+                invitationId:
+                  type: string
+                  format: uuid
+                  nullable: true
+                  description: The matching invitation that an approval settles, or null for none.
+                    Defaults to the only matching invitation.
+      responses:
+        '204':
+          description: Decided
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/join-request-decisions:
+    post:
+      operationId: decideAllJoinRequests
+      summary: Approve or reject every join request (admin)
+      description: An approval settles an invitation when it and the request match
+        only each other.
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - decision
+                - createdUntil
+              properties:
+                decision:
+                  type: string
+                  enum:
+                    - approve
+                    - reject
+                createdUntil:
+                  type: string
+                  format: date-time
+                  description: createdAt of the newest request that the admin saw. Later ones
+                    stay.
+      responses:
+        '200':
+          description: The number of decided requests
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - decidedCount
+                properties:
+                  decidedCount:
+                    type: integer
+        default:
+          $ref: '#/components/responses/Problem'
+  /me/join-requests:
+    get:
+      operationId: listMyJoinRequests
+      summary: The caller's unanswered join requests, newest first
+      tags:
+        - Clubs
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of join requests
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnJoinRequestPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /club-invites/{code}:
+    get:
+      operationId: getClubInvite
+      summary: Preview a personal invitation or a club's join code, without using it
+      description: 'Errors: CLUB_INVITE_NOT_FOUND, and for non-members
+        CLUB_INVITE_EXPIRED, CLUB_INVITE_REVOKED, CLUB_INVITE_USED.'
+      tags:
+        - Clubs
+      security: []
+      parameters:
+        - name: code
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 40
+      responses:
+        '200':
+          description: The invite
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubInvite'
+        default:
+          $ref: '#/components/responses/Problem'
+  /club-invites/{code}/accept:
+    post:
+      operationId: acceptClubInvite
+      summary: Join with a personal invitation, or ask to join with a club's join code
+      description: The errors are those of getClubInvite.
+      tags:
+        - Clubs
+        - Members
+      parameters:
+        - name: code
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 40
+      responses:
+        '200':
+          description: The invite, with the caller's new membership state
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubInvite'
+        default:
+          $ref: '#/components/responses/Problem'
+  /club-requests:
+    get:
+      operationId: listClubRequests
+      summary: The caller's requests for club access, newest first
+      tags:
+        - Clubs
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of requests
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubRequestPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createClubRequest
+      summary: Ask the operator for a club to administer
+      description: 'Errors: CLUB_REQUEST_PENDING, INVALID_CONTACT_DETAILS.'
+      tags:
+        - Clubs
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - clubName
+                - city
+                - role
+                - contactDetails
+              properties:
+                clubName:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                city:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                cityId:
+                  $ref: '#/components/schemas/NullableCityId'
+                role:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                contactDetails:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                  description: An email address or a phone number
+                message:
+                  type: string
+                  maxLength: 2000
+                  default: ''
+      responses:
+        '201':
+          description: The pending request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubRequest'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs:
+    get:
+      operationId: listClubs
+      summary: The caller's clubs, by name
+      tags:
+        - Clubs
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of clubs
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}:
+    get:
+      operationId: getClub
+      summary: A club, for its members
+      tags:
+        - Clubs
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The club
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateClub
+      summary: Change a club's name, address or pin (admin)
+      description: lat and lon are given together.
+      tags:
+        - Clubs
+        - Events
+        - Bookings
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 120
+                address:
+                  type: string
+                  maxLength: 120
+                lat:
+                  type: number
+                  minimum: -90
+                  maximum: 90
+                lon:
+                  type: number
+                  minimum: -180
+                  maximum: 180
+      responses:
+        '200':
+          description: The updated club
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/dashboard:
+    get:
+      operationId: getClubDashboard
+      summary: A club's registration counts and join code (admin)
+      tags:
+        - Clubs
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The dashboard
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubDashboard'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/join-code:
+    post:
+      operationId: replaceJoinCode
+      summary: Replace a club's join code, which invalidates the previous one (admin)
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The dashboard, with the new code
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubDashboard'
+        default:
+          $ref: '#/components/responses/Problem'
   /clubs/{id}/courts:
     get:
       operationId: listCourts
@@ -588,6 +1088,281 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Home'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/member-imports/preview:
+    post:
+      operationId: previewMemberImport
+      summary: Classify the rows of a member list, and store nothing (admin)
+      description: 'The list is a CSV or .xlsx file, or pasted text, of at most 2 MB,
+        20 MB unpacked and 5,000 rows. Errors: MEMBER_LIST_TOO_LARGE,
+        MEMBER_LIST_TOO_MANY_ROWS, MEMBER_LIST_UNSUPPORTED, MEMBER_LIST_EMPTY,
+        MEMBER_LIST_UNCLOSED_QUOTE (with rowNumber), MEMBER_LIST_NO_NAME_COLUMN,
+        MEMBER_LIST_REPEATED_COLUMN (with heading).'
+      tags: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - text
+              properties:
+                text:
+                  type: string
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        '200':
+          description: The rows, in the list's order
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberImportPreview'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/member-imports:
+    post:
+      operationId: importMembers
+      summary: Add the selected players and invite the other rows, in one transaction
+        (admin)
+      description: 'Takes the previewed list again, because the server keeps no copy
+        of it. Errors: those of previewMemberImport, and
+        INVALID_IMPORT_SELECTION (with rowNumber).'
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - text
+                - selections
+              properties:
+                text:
+                  type: string
+                selections:
+                  $ref: '#/components/schemas/MemberImportSelections'
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+                - selections
+              properties:
+                file:
+                  type: string
+                  format: binary
+                selections:
+                  $ref: '#/components/schemas/MemberImportSelections'
+      responses:
+        '200':
+          description: The outcome
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberImportResult'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/members:
+    get:
+      operationId: listMembers
+      summary: A club's members, by name (admin)
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: name
+          in: query
+          description: Matches the player's name, the listed name and the member number
+          schema:
+            type: string
+            maxLength: 120
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of members
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: addMembers
+      summary: Add registered players (admin)
+      description: 'Current members are skipped. Errors: PLAYER_NOT_FOUND,
+        PLAYER_LEFT_CLUB.'
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - userIds
+              properties:
+                userIds:
+                  type: array
+                  minItems: 1
+                  maxItems: 500
+                  items:
+                    $ref: '#/components/schemas/Id'
+      responses:
+        '200':
+          description: The number of new members
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - addedCount
+                properties:
+                  addedCount:
+                    type: integer
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/members/{userId}:
+    get:
+      operationId: getMember
+      summary: One member (admin)
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: userId
+          in: path
+          required: true
+          schema:
+            $ref: '#/components/schemas/Id'
+      responses:
+        '200':
+          description: The member
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+        default:
+          $ref: '#/components/responses/Problem'
+    patch:
+      operationId: updateMember
+      summary: Set or clear a member number (admin)
+      description: 'Errors: MEMBER_NUMBER_TAKEN.'
+      tags:
+        - Members
+        - Clubs
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: userId
+          in: path
+          required: true
+          schema:
+            $ref: '#/components/schemas/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - memberNumber
+              properties:
+                memberNumber:
+                  type: string
+                  maxLength: 40
+      responses:
+        '200':
+          description: The updated member
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: removeMember
+      summary: Remove a member (admin), or leave the club when userId is the caller
+      description: "Cancels the member's future bookings at the club. Errors:
+        MEMBER_IS_ADMIN."
+      tags:
+        - Members
+        - Clubs
+        - Bookings
+        - Matches
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: userId
+          in: path
+          required: true
+          schema:
+            $ref: '#/components/schemas/Id'
+      responses:
+        '204':
+          description: Removed
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/member-candidates:
+    get:
+      operationId: listMemberCandidates
+      summary: Registered players by name, nearest to the club first (admin)
+      tags:
+        - Members
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: name
+          in: query
+          required: true
+          schema:
+            type: string
+            maxLength: 120
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of players
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberCandidatePage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/member-exports:
+    post:
+      operationId: exportMembers
+      summary: Members and pending invitations as CSV, in the caller's language (admin)
+      tags: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The file
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CsvFile'
         default:
           $ref: '#/components/responses/Problem'
   /notifications:
@@ -1619,6 +2394,290 @@ components:
           type: string
         isExactMatch:
           type: boolean
+    ClubInvitation:
+      type: object
+      required:
+        - id
+        - listedName
+        - memberNumber
+        - code
+        - inviteUrl
+        - expiresAt
+        - isExpired
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        listedName:
+          type: string
+        memberNumber:
+          type: string
+          nullable: true
+        code:
+          type: string
+        inviteUrl:
+          type: string
+        expiresAt:
+          $ref: '#/components/schemas/Instant'
+        isExpired:
+          type: boolean
+    ClubInvitationPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubInvitation'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    JoinRequest:
+      type: object
+      required:
+        - id
+        - player
+        - city
+        - createdAt
+        - matchingInvitations
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        player:
+          $ref: '#/components/schemas/PlayerSummary'
+        city:
+          type: string
+          nullable: true
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        matchingInvitations:
+          type: array
+          items:
+            type: object
+            required:
+              - id
+              - listedName
+              - memberNumber
+            properties:
+              id:
+                $ref: '#/components/schemas/Id'
+              listedName:
+                type: string
+              memberNumber:
+                type: string
+                nullable: true
+    JoinRequestPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/JoinRequest'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    OwnJoinRequestPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            type: object
+            required:
+              - id
+              - clubName
+              - createdAt
+            properties:
+              id:
+                $ref: '#/components/schemas/Id'
+              clubName:
+                type: string
+              createdAt:
+                $ref: '#/components/schemas/Instant'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    ClubInvite:
+      type: object
+      required:
+        - kind
+        - code
+        - clubId
+        - clubName
+        - city
+        - listedName
+        - expiresAt
+        - membership
+      properties:
+        kind:
+          type: string
+          enum:
+            - personal
+            - club
+        code:
+          type: string
+        clubId:
+          $ref: '#/components/schemas/Id'
+        clubName:
+          type: string
+        city:
+          type: string
+        listedName:
+          type: string
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        membership:
+          type: string
+          enum:
+            - none
+            - requested
+            - member
+    ClubRequest:
+      type: object
+      required:
+        - id
+        - clubName
+        - city
+        - cityId
+        - role
+        - contactDetails
+        - message
+        - state
+        - rejectionReason
+        - clubId
+        - createdAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        clubName:
+          type: string
+        city:
+          type: string
+        cityId:
+          $ref: '#/components/schemas/NullableCityId'
+        role:
+          type: string
+        contactDetails:
+          type: string
+        message:
+          type: string
+        state:
+          type: string
+          enum:
+            - pending
+            - approved
+            - rejected
+        rejectionReason:
+          type: string
+          nullable: true
+        clubId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+    ClubRequestPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubRequest'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    Club:
+      type: object
+      required:
+        - id
+        - name
+        - address
+        - city
+        - lat
+        - lon
+        - timeZone
+        - createdAt
+        - adminIds
+        - isAdmin
+        - memberNumber
+        - memberSince
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          type: string
+        address:
+          type: string
+        city:
+          type: string
+        lat:
+          type: number
+        lon:
+          type: number
+        timeZone:
+          type: string
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        adminIds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Id'
+        isAdmin:
+          type: boolean
+          description: Whether the caller is an admin of the club
+        memberNumber:
+          type: string
+          nullable: true
+          description: The caller's member number
+        memberSince:
+          $ref: '#/components/schemas/Instant'
+    ClubPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Club'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    ClubDashboard:
+      type: object
+      required:
+        - name
+        - memberCount
+        - invitationCount
+        - expiredInvitationCount
+        - joinRequestCount
+        - joinCode
+        - joinUrl
+      properties:
+        name:
+          type: string
+        memberCount:
+          type: integer
+        invitationCount:
+          type: integer
+          description: Pending invitations, expired ones included
+        expiredInvitationCount:
+          type: integer
+        joinRequestCount:
+          type: integer
+        joinCode:
+          type: string
+        joinUrl:
+          type: string
     CourtSurface:
       type: string
       enum:
@@ -1771,6 +2830,181 @@ components:
         - $ref: '#/components/schemas/HomeFeedSections'
     HomeMatchesSections:
       type: object
+    MemberImportSelections:
+      type: array
+      description: The admin's choice for rows with candidates; a null userId invites
+        the row instead. With no selection, a member row keeps its candidate and
+        any other row is invited. JSON text in a multipart body.
+      maxItems: 5000
+      items:
+        type: object
+        additionalProperties: false
+        required:
+          - rowNumber
+          - userId
+        properties:
+          rowNumber:
+            type: integer
+          userId:
+            type: string
+            format: uuid
+            nullable: true
+    MemberImportRow:
+      type: object
+      required:
+        - rowNumber
+        - name
+        - memberNumber
+        - status
+        - candidates
+      properties:
+        rowNumber:
+          type: integer
+          description: The row's number in a spreadsheet application
+        name:
+          type: string
+        memberNumber:
+          type: string
+          nullable: true
+        status:
+          type: string
+          enum:
+            - member
+            - invited
+            - match
+            - ambiguous
+            - new
+            - duplicate
+            - unreadable
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberCandidate'
+        recognizedName:
+          type: string
+          description: For member and invited, the name that the club already has
+        otherRowNumber:
+          type: integer
+          description: For duplicate and numberConflict, the row that is imported
+        cause:
+          type: string
+          description: For unreadable
+          enum:
+            - missingName
+            - invalidName
+            - severalNames
+            - nameTooLong
+            - numberTooLong
+            - numberConflict
+    MemberImportPreview:
+      type: object
+      required:
+        - rows
+        - sheetName
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberImportRow'
+        sheetName:
+          type: string
+          nullable: true
+          description: The sheet that was read, when the workbook has several with data
+    MemberImportResult:
+      type: object
+      required:
+        - addedCount
+        - invitedCount
+        - skippedCount
+        - listWithLinks
+      properties:
+        addedCount:
+          type: integer
+        invitedCount:
+          type: integer
+        skippedCount:
+          type: integer
+        listWithLinks:
+          $ref: '#/components/schemas/CsvFile'
+    Member:
+      allOf:
+        - $ref: '#/components/schemas/PlayerSummary'
+        - type: object
+          required:
+            - city
+            - isAdmin
+            - listedName
+            - memberNumber
+            - addedBy
+            - addedAt
+          properties:
+            city:
+              type: string
+              nullable: true
+            isAdmin:
+              type: boolean
+            listedName:
+              type: string
+              nullable: true
+            memberNumber:
+              type: string
+              nullable: true
+            addedBy:
+              $ref: '#/components/schemas/NullablePlayerSummary'
+            addedAt:
+              $ref: '#/components/schemas/Instant'
+    MemberPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    MemberCandidate:
+      allOf:
+        - $ref: '#/components/schemas/PlayerSummary'
+        - type: object
+          required:
+            - city
+            - membership
+          properties:
+            city:
+              type: string
+              nullable: true
+            membership:
+              type: string
+              enum:
+                - none
+                - member
+                - left
+    MemberCandidatePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberCandidate'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    CsvFile:
+      type: object
+      required:
+        - fileName
+        - text
+      properties:
+        fileName:
+          type: string
+        text:
+          type: string
+          description: Starts with a byte order mark
     NotificationCategory:
       type: string
       enum:

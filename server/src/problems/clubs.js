@@ -1,1 +1,34 @@
-export const clubProblems = {};
+export const clubProblems = {
+  NOT_CLUB_MEMBER: { status: 403, title: 'The caller is not a member of the club' },
+  NOT_CLUB_ADMIN: { status: 403, title: 'The caller is not an admin of the club' },
+  CLUB_REQUEST_PENDING: { status: 409, title: 'The caller already has a pending club request' },
+  CLUB_REQUEST_DECIDED: { status: 409, title: 'The club request is no longer pending' },
+  INVALID_CONTACT_DETAILS: {
+    status: 422,
+    title: 'contactDetails must contain an email address or a phone number',
+  },
+  MEMBER_IS_ADMIN: { status: 409, title: 'An admin stays a member until the rights are revoked' },
+  PLAYER_LEFT_CLUB: { status: 409, title: 'A player who left rejoins only by their own action' },
+  MEMBER_NUMBER_TAKEN: { status: 409, title: 'Another member has this member number' },
+  ALREADY_MEMBER: { status: 409, title: 'A member has this name or member number' },
+  ALREADY_INVITED: { status: 409, title: 'A pending invitation has this name or member number' },
+  CLUB_INVITE_NOT_FOUND: { status: 404, title: 'No club or club invitation has this code' },
+  CLUB_INVITE_USED: { status: 409, title: 'The club invitation was already used' },
+  CLUB_INVITE_EXPIRED: { status: 410, title: 'The club invitation has expired' },
+  CLUB_INVITE_REVOKED: { status: 410, title: 'The club invitation was revoked' },
+  INVITATION_NOT_MATCHING: {
+    status: 409,
+    title: 'invitationId is not a pending invitation that matches the join request',
+  },
+  MEMBER_LIST_TOO_LARGE: { status: 413, title: 'The unpacked workbook is too large' },
+  MEMBER_LIST_TOO_MANY_ROWS: { status: 413, title: 'The member list has too many rows' },
+  MEMBER_LIST_UNSUPPORTED: { status: 422, title: 'The file is neither text nor an .xlsx workbook' },
+  MEMBER_LIST_EMPTY: { status: 422, title: 'The member list has no rows' },
+  MEMBER_LIST_UNCLOSED_QUOTE: { status: 422, title: 'The member list has an unclosed quote' },
+  MEMBER_LIST_NO_NAME_COLUMN: { status: 422, title: 'The member list has no name column' },
+  MEMBER_LIST_REPEATED_COLUMN: { status: 422, title: 'The member list repeats a name column' },
+  INVALID_IMPORT_SELECTION: {
+    status: 409,
+    title: 'A selected player is not available for the row',
+  },
+};

@@ -1,0 +1,90 @@
+import { normalizeSearchText } from '../../utils/text.js';
+
+const MIN_MATCHING_WORDS = 2;
+
+/** Splits a name into lower-case, unaccented words. "O'Connor" is one word, "Jean-Luc" two. */
+export function splitNameWords(name) {
+  return normalizeSearchText(name.replace(/['’‘`´]/g, '')).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
+/** Groups the indexes of `names` by their sorted words, so that namesakes are compared once. */
+function groupNamesakes(names) {
+  const groupsByKey = new Map();
+  names.forEach((name, index) => {
+    const words = splitNameWords(name).sort();
+    const key = words.join(' ');
+    if (!groupsByKey.has(key)) {
+      groupsByKey.set(key, { words, indexes: [] });
+    }
+    groupsByKey.get(key).indexes.push(index);
+  });
+  return [...groupsByKey.values()].filter((group) => group.words.length >= MIN_MATCHING_WORDS);
+}
+
+/** Builds a trie in which the path to a group is its sorted words. */
+function buildWordTrie(groups) {
+  const root = {};
+  for (const group of groups) {
+    let node = root;
+    for (const word of group.words) {
+      node.children ??= new Map();
+      if (!node.children.has(word)) {
+        node.children.set(word, {});
+      }
+      node = node.children.get(word);
+    }
+    node.group = group;
+  }
+  return root;
+}
+
+/** Returns the groups of `trie` whose words are all among the sorted `words`. */
+function findContainedGroups(trie, words) {
+  const reachedNodes = new Set([trie]);
+  for (const word of words) {
+    for (const node of [...reachedNodes]) {
+      if (node.children?.has(word)) {
+        reachedNodes.add(node.children.get(word));
+      }
+    }
+  }
+  return [...reachedNodes].map((node) => node.group).filter(Boolean);
+}
+
+/**
+ * Two names match when the longer contains every word of the shorter, which has two or more,
+ * regardless of case, accents and word order.
+ *
+ * @returns {number[][]} For each of `names`, the lowest `limit` indexes of matching `candidateNames`.
+ */
+export function findNameMatches({ names, candidateNames, limit }) {
+  const groups = groupNamesakes(names);
+  const candidateGroups = groupNamesakes(candidateNames);
+
+  const candidateTrie = buildWordTrie(candidateGroups);
+  const matchesByGroup = new Map(
+    groups.map((group) => [group, new Set(findContainedGroups(candidateTrie, group.words))]),
+  );
+  const nameTrie = buildWordTrie(groups);
+  for (const candidateGroup of candidateGroups) {
+    for (const group of findContainedGroups(nameTrie, candidateGroup.words)) {
+      matchesByGroup.get(group).add(candidateGroup);
+    }
+  }
+
+  const matches = names.map(() => []);
+  for (const [group, matchingGroups] of matchesByGroup) {
+    const candidateIndexes = [...matchingGroups]
+      .flatMap((matchingGroup) => matchingGroup.indexes.slice(0, limit))
+      .sort((first, second) => first - second)
+      .slice(0, limit);
+    for (const index of group.indexes) {
+      matches[index] = candidateIndexes;
+    }
+  }
+  return matches;
+}
+
+export function isNameMatch(name, otherName) {
+  return findNameMatches({ names: [name], candidateNames: [otherName], limit: 1 })[0].length > 0;
+}
