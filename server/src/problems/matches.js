@@ -1,1 +1,16 @@
-export const matchProblems = {};
+export const matchProblems = {
+  INVALID_MATCH_STATE: { status: 409, title: 'The match state does not allow this action' },
+  INVALID_MATCH_TIME: { status: 422, title: 'scheduledAt is outside the allowed range' },
+  CANNOT_INVITE_SELF: { status: 422, title: 'opponentId must be another player' },
+  OPEN_MATCH_TAKEN: { status: 409, title: 'Another player accepted the open match first' },
+  INVITATION_LIMIT_REACHED: { status: 409, title: 'Too many unanswered invitations' },
+  DAILY_INVITATION_LIMIT_REACHED: { status: 429, title: 'Too many invitations to this player' },
+  DAILY_PROPOSAL_LIMIT_REACHED: { status: 429, title: 'Too many proposals to this player' },
+  PROPOSAL_CHANGED: { status: 409, title: 'proposalId is not the pending proposal' },
+  PROPOSAL_UNCHANGED: { status: 422, title: 'A proposal must change scheduledAt or place' },
+  INVITE_NOT_FOUND: { status: 404, title: 'Unknown invite code' },
+  INVITE_EXPIRED: { status: 410, title: 'The invite code has expired' },
+  INVITE_CANCELLED: { status: 410, title: 'The invitation was cancelled' },
+  INVITE_ALREADY_USED: { status: 409, title: 'The invite code was already used' },
+  OWN_INVITE: { status: 409, title: 'The invite code belongs to the caller' },
+};
