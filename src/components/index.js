@@ -62,3 +62,4 @@ export { OfflineBanner } from './states/OfflineBanner';
 export { PagedList } from './states/PagedList';
 export { QueryState } from './states/QueryState';
 export { Skeleton } from './states/Skeleton';
+export { getQueryStatus } from './states/getQueryStatus';

@@ -7,3 +7,4 @@ export * from './text';
 export * from './timeOfDay';
 export * from './useDebouncedValue';
 export * from './useDisclosure';
+export * from './useHardwareBack';

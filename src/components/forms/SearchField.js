@@ -6,6 +6,8 @@ import { useDebouncedValue } from '../../utils';
 import { IconButton } from '../controls/IconButton';
 import { Input } from './Input';
 
+const MAX_SEARCH_LENGTH = 120;
+
 /** Keeps the typed text in its own state, so the parent renders only once typing pauses. */
 export function SearchField({ label, onSearch, ...inputProps }) {
   const styles = useStyles();
@@ -26,6 +28,7 @@ export function SearchField({ label, onSearch, ...inputProps }) {
       icon="magnify"
       value={text}
       onChangeText={setText}
+      maxLength={MAX_SEARCH_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

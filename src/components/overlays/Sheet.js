@@ -1,11 +1,12 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../../theme';
+import { useHardwareBack } from '../../utils';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { Row } from '../layout/Row';
@@ -29,22 +30,13 @@ function PresentedSheet({ title, isTall = false, onClose, children }) {
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const modalRef = useRef(null);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useHardwareBack(onClose);
 
   useEffect(() => {
     const modal = modalRef.current;
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
     Keyboard.dismiss();
     modal.present();
-    return () => {
-      backSubscription.remove();
-      modal.dismiss();
-    };
+    return () => modal.dismiss();
   }, []);
 
   function handleDismiss() {

@@ -1,0 +1,2 @@
+export { useListPlayersInfiniteQuery } from './api';
+export { PlayerCard } from './components/PlayerCard';
