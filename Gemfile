@@ -1,0 +1,19 @@
+source 'https://rubygems.org'
+
+ruby '>= 2.6.10'
+
+# The excluded versions fail to build React Native projects.
+gem 'cocoapods', '>= 1.13', '!= 1.15.0', '!= 1.15.1'
+gem 'activesupport', '>= 6.1.7.5', '!= 7.1.0'
+gem 'xcodeproj', '< 1.26.0'
+gem 'concurrent-ruby', '< 1.3.4'
+
+# ios/Podfile reads APP_DOMAIN from .env.
+gem 'dotenv', '~> 2.8'
+
+# Ruby 3.4 removed these from the standard library.
+gem 'bigdecimal'
+gem 'logger'
+gem 'benchmark'
+gem 'mutex_m'
+gem 'nkf'
