@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { Text } from '../../../components';
+import { createStyles, fonts } from '../../../theme';
+import { isTiebreakSet } from '../score';
+
+/** The games of side a. As on a tennis scoreboard, a tiebreak's loser has a superscript. */
+export function SetGames({ set, isCompact }) {
+  const styles = useStyles();
+  const isWinner = set.a > set.b;
+
+  return (
+    <View style={[styles.cell, isCompact && styles.compactCell]}>
+      <Text
+        variant={isCompact ? 'title' : 'headline'}
+        color={isWinner ? 'text' : 'textMuted'}
+        style={isWinner ? styles.winnerGames : styles.loserGames}
+      >
+        {set.a}
+      </Text>
+      {isTiebreakSet(set) && !isWinner && (
+        <Text variant="small" color="textMuted">
+          {set.tbA}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  cell: { flexDirection: 'row', alignItems: 'flex-start', minWidth: 38, paddingLeft: spacing.sm },
+  compactCell: { minWidth: 24, paddingLeft: spacing.xs },
+  winnerGames: { fontFamily: fonts.extraBold },
+  loserGames: { fontFamily: fonts.medium },
+}));

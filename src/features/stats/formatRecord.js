@@ -1,0 +1,3 @@
+export function formatRecord({ winCount, lossCount }) {
+  return `${winCount}–${lossCount}`;
+}

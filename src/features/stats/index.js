@@ -1,0 +1,1 @@
+export { PlayerStatsSection } from './components/PlayerStatsSection';

@@ -1,0 +1,1 @@
+export { PlayerTrophiesSection } from './components/PlayerTrophiesSection';
