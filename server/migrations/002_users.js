@@ -3,6 +3,7 @@ export async function up(knex) {
     CREATE TABLE users (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       auth_subject text UNIQUE,
+      recovery_code_hash text,
       -- 'new' is an account with no profile yet. Only 'active' accounts are visible to others.
       status text NOT NULL DEFAULT 'new' CHECK (status IN ('new', 'active', 'suspended', 'deleted')),
       display_name text,
@@ -10,6 +11,7 @@ export async function up(knex) {
       description text NOT NULL DEFAULT '',
       city text,
       city_id integer REFERENCES cities,
+      country_code text,
       lat double precision,
       lon double precision,
       time_zone text NOT NULL DEFAULT 'UTC',
@@ -29,9 +31,44 @@ export async function up(knex) {
       last_active_on date NOT NULL,
       created_at timestamptz NOT NULL
     );
+    CREATE UNIQUE INDEX users_recovery_code_index ON users (recovery_code_hash)
+      WHERE recovery_code_hash IS NOT NULL;
+    CREATE INDEX users_opponent_search_index ON users (city_id, level, last_active_on DESC, id DESC)
+      INCLUDE (match_start_minutes) WHERE status = 'active';
+
+    -- One row for each word of an active player's name, so that a word prefix is one index range.
+    CREATE TABLE user_name_words (
+      word text COLLATE "C" NOT NULL,
+      user_id uuid NOT NULL,
+      city_id integer,
+      -- The word of the same name that sorts before this one, or ''.
+      previous_word text COLLATE "C" NOT NULL,
+      search_name text NOT NULL,
+      PRIMARY KEY (word, user_id) INCLUDE (city_id, previous_word, search_name)
+    );
+    CREATE INDEX user_name_words_city_index ON user_name_words (city_id, word, user_id)
+      INCLUDE (previous_word, search_name);
+
+    CREATE FUNCTION index_user_name() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      IF OLD.status = 'active' THEN
+        DELETE FROM user_name_words
+        WHERE word = ANY (string_to_array(OLD.search_name, ' ')) AND user_id = OLD.id;
+      END IF;
+      IF NEW.status = 'active' THEN
+        INSERT INTO user_name_words (word, user_id, city_id, previous_word, search_name)
+        SELECT word, NEW.id, NEW.city_id, lag(word, 1, '') OVER (ORDER BY word COLLATE "C"),
+          NEW.search_name
+        FROM (SELECT DISTINCT string_to_table(NEW.search_name, ' ') AS word) words;
+      END IF;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER users_index_name
+      AFTER INSERT OR DELETE OR UPDATE OF search_name, city_id, status ON users
+      FOR EACH ROW EXECUTE FUNCTION index_user_name();
   `);
 }
 
 export async function down(knex) {
-  await knex.raw('DROP TABLE users');
+  await knex.raw('DROP TABLE user_name_words, users; DROP FUNCTION index_user_name');
 }

@@ -7,12 +7,24 @@ export async function up(knex) {
       actor_id uuid REFERENCES users,
       data jsonb NOT NULL,
       created_at timestamptz NOT NULL,
-      read_at timestamptz
+      delivered_at timestamptz,
+      read_at timestamptz,
+      -- The subject, such as an invitation, no longer waits for the recipient.
+      is_answered boolean NOT NULL DEFAULT false
     );
     CREATE INDEX notifications_inbox_index ON notifications (user_id, created_at DESC, id DESC);
+    CREATE INDEX notifications_unread_index ON notifications (user_id, created_at DESC)
+      INCLUDE (type) WHERE read_at IS NULL;
+
+    -- The layout that @socket.io/postgres-adapter expects, for payloads too large for NOTIFY.
+    CREATE UNLOGGED TABLE socket_io_attachments (
+      id bigserial UNIQUE,
+      created_at timestamptz DEFAULT now(),
+      payload bytea
+    );
   `);
 }
 
 export async function down(knex) {
-  await knex.raw('DROP TABLE notifications');
+  await knex.raw('DROP TABLE socket_io_attachments, notifications');
 }

@@ -1,1 +1,3 @@
-export const citiesFeature = {};
+import { createCitiesRouter } from './routes.js';
+
+export const citiesFeature = { createRouter: createCitiesRouter };

@@ -1,1 +1,3 @@
-export const homeFeature = {};
+import { createHomeRouter } from './routes.js';
+
+export const homeFeature = { createRouter: createHomeRouter };

@@ -1,1 +1,3 @@
-export const playersFeature = {};
+import { createPlayersRouter } from './routes.js';
+
+export const playersFeature = { createRouter: createPlayersRouter };

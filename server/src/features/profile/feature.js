@@ -1,1 +1,4 @@
-export const profileFeature = {};
+import { createProfileRouter } from './routes.js';
+import { deleteProfile } from './service.js';
+
+export const profileFeature = { createRouter: createProfileRouter, deleteUserData: deleteProfile };

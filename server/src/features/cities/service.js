@@ -1,0 +1,80 @@
+import { getCountryName, matchesQualifier, splitWords, toCityKey } from './cityText.js';
+import { findCityById, listCitiesByKeyPrefix } from './queries.js';
+
+const SUGGESTION_COUNT = 8;
+// More than the number of cities that share any one name.
+const CANDIDATE_COUNT = 50;
+const MAX_QUALIFIER_WORD_COUNT = 3;
+
+function toCity(row, locale = 'en') {
+  return {
+    id: String(row.id),
+    name: (locale === 'es' ? row.nameEs : row.nameEn) || row.name,
+    region: row.region,
+    countryCode: row.countryCode,
+    country: getCountryName(row.countryCode, locale),
+    lat: row.lat,
+    lon: row.lon,
+    timeZone: row.timeZone,
+  };
+}
+
+async function listCitiesByName(db, { name, timeZone, limit = CANDIDATE_COUNT }) {
+  const key = toCityKey(name);
+  return key ? listCitiesByKeyPrefix(db, { key, timeZone, limit }) : [];
+}
+
+/** "Valencia, Spain". With an unrecognized qualifier, the name's cities are only suggestions. */
+async function searchWithSeparator(db, { name, qualifier, timeZone }) {
+  const cities = await listCitiesByName(db, { name, timeZone });
+  const qualifiedCities = cities.filter((city) => matchesQualifier(city, qualifier));
+  return qualifiedCities.length > 0
+    ? qualifiedCities
+    : cities.map((city) => ({ ...city, isExactMatch: false }));
+}
+
+/** "Valencia Spain": reads the last words as the qualifier. */
+async function searchWithoutSeparator(db, { text, timeZone }) {
+  const words = splitWords(text);
+  const minNameLength = Math.max(1, words.length - MAX_QUALIFIER_WORD_COUNT);
+  for (let nameLength = words.length - 1; nameLength >= minNameLength; nameLength -= 1) {
+    const name = words.slice(0, nameLength).join(' ');
+    const qualifier = words.slice(nameLength).join(' ');
+    const cities = await listCitiesByName(db, { name, timeZone });
+    const qualifiedCities = cities.filter(
+      (city) => city.isExactMatch && matchesQualifier(city, qualifier),
+    );
+    if (qualifiedCities.length > 0) {
+      return qualifiedCities;
+    }
+  }
+  return [];
+}
+
+async function searchCities(db, { text, timeZone }) {
+  const cities = await listCitiesByName(db, { name: text, timeZone, limit: SUGGESTION_COUNT });
+  if (cities.length > 0) {
+    return cities;
+  }
+  const [name, ...qualifierParts] = text.split(/[,(]/);
+  return qualifierParts.length > 0
+    ? searchWithSeparator(db, { name, qualifier: qualifierParts.join(' '), timeZone })
+    : searchWithoutSeparator(db, { text, timeZone });
+}
+
+export async function suggestCities({ db }, { query, timeZone, locale }) {
+  const rows = await searchCities(db, { text: query, timeZone });
+  return rows
+    .slice(0, SUGGESTION_COUNT)
+    .map((row) => ({ ...toCity(row, locale), isExactMatch: row.isExactMatch }));
+}
+
+/** The chosen suggestion (`cityId`), or else the best exact match of the text `city`, or null. */
+export async function resolveCity({ db }, { city, cityId, timeZone, locale }) {
+  if (cityId) {
+    const row = await findCityById(db, { cityId });
+    return row && toCity(row, locale);
+  }
+  const [row] = await searchCities(db, { text: city, timeZone });
+  return row?.isExactMatch ? toCity(row, locale) : null;
+}

@@ -1,0 +1,87 @@
+import { createProblem } from '../../problems/index.js';
+import { calculateDistanceKm } from '../../utils/geo.js';
+import { findSharedBlocks, listNextFreeTimes } from '../profile/availability.js';
+import { searchPlayersByName } from './nameSearch.js';
+import { toPlayerSummary } from './playerSummary.js';
+import { findVisibleUser, listNearbyPlayers } from './queries.js';
+
+const LEVELS_WITH_ADJACENT = {
+  amateur: ['amateur', 'semi_pro'],
+  semi_pro: ['amateur', 'semi_pro', 'pro'],
+  pro: ['semi_pro', 'pro'],
+};
+const EMPTY_MULTIRANGE = '{}';
+
+function toPlayerListItem(player, { viewer, now, busyTimes }) {
+  const hasDistance = viewer.cityId !== null && player.cityId !== null;
+  const sharedBlocks = findSharedBlocks(viewer.availability, player.availability);
+  const [nextSharedTime = null] = listNextFreeTimes({
+    blocks: sharedBlocks,
+    timeZone: viewer.timeZone,
+    now,
+    busyTimes,
+    count: 1,
+  });
+  return {
+    ...toPlayerSummary(player),
+    city: player.city,
+    points: player.points,
+    distanceKm: hasDistance ? Math.round(calculateDistanceKm(viewer, player) * 10) / 10 : null,
+    isSameCity: hasDistance && player.cityId === viewer.cityId,
+    sharedBlocks,
+    nextSharedTime,
+  };
+}
+
+function searchByName(db, { viewer, name, cursor, limit }) {
+  const origin = viewer.cityId === null ? null : viewer;
+  return searchPlayersByName(db, { viewerId: viewer.id, name, origin, cursor, limit });
+}
+
+async function searchByFilters(db, { viewer, cursor, limit, ...filters }) {
+  const { level = viewer.level, includeAdjacentLevels, km = viewer.radiusKm, overlap } = filters;
+  if (viewer.cityId === null) {
+    throw createProblem('LOCATION_REQUIRED');
+  }
+  if (overlap && viewer.matchStartMinutes === EMPTY_MULTIRANGE) {
+    return { items: [], nextCursor: null };
+  }
+  return listNearbyPlayers(db, {
+    viewerId: viewer.id,
+    origin: { lat: viewer.lat, lon: viewer.lon, radiusKm: Math.min(km, viewer.radiusKm) },
+    levels: includeAdjacentLevels ? LEVELS_WITH_ADJACENT[level] : [level],
+    matchStartMinutes: overlap ? viewer.matchStartMinutes : null,
+    cursor,
+    limit,
+  });
+}
+
+/** `params` is `viewer`, the caller's users row, and the query of `GET /players`. */
+export async function listPlayers({ db, clock }, params) {
+  const searchPlayers = params.name?.trim() ? searchByName : searchByFilters;
+  const { items, nextCursor } = await searchPlayers(db, params);
+  const perspective = { viewer: params.viewer, now: clock.now() };
+  return { items: items.map((player) => toPlayerListItem(player, perspective)), nextCursor };
+}
+
+export async function getVisibleUser({ db }, { userId, viewerId }) {
+  const user = await findVisibleUser(db, { userId, viewerId });
+  if (!user) {
+    throw createProblem('PLAYER_NOT_FOUND');
+  }
+  return user;
+}
+
+export async function getPlayer(context, { playerId, viewer }) {
+  const player = await getVisibleUser(context, { userId: playerId, viewerId: viewer.id });
+  return {
+    ...toPlayerListItem(player, { viewer, now: context.clock.now() }),
+    description: player.description,
+    racquet: player.racquet,
+    surface: player.surface,
+    availability: player.availability,
+    matchCount: player.matchCount,
+    winCount: player.winCount,
+    friendship: player.friendship,
+  };
+}

@@ -1,0 +1,3 @@
+export const getUserRoom = (userId) => `user:${userId}`;
+export const getSessionRoom = (sessionId) => `session:${sessionId}`;
+export const getClubRoom = (clubId) => `club:${clubId}`;
