@@ -8,7 +8,7 @@ const ANA = {
 };
 const BRUNO = {
   displayName: 'Bruno Gil',
-  city: 'Alcorcón',
+  city: 'Fuenlabrada',
   availability: [{ day: 6, start: '10:00', end: '13:00' }],
 };
 
