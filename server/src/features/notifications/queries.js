@@ -88,6 +88,10 @@ export async function markAnswered(db, { userIds, data, now }) {
   return rows.map((row) => row.userId);
 }
 
+export async function deleteByData(db, { data }) {
+  await db('notifications').where('data', '@>', JSON.stringify(data)).delete();
+}
+
 export async function deleteByUser(db, { userId }) {
   await db('notifications').where({ userId }).delete();
 }

@@ -25,7 +25,9 @@ export function notifyUsers(context, { id = null, userIds, type, actorId = null,
     const ids = await queries.insertNotifications(context.db, notification);
     for (let index = 0; index < ids.length; index += DELIVERY_BATCH_SIZE) {
       const notificationIds = ids.slice(index, index + DELIVERY_BATCH_SIZE);
-      await enqueueJob(context, 'deliverNotifications', { notificationIds });
+      // An invitation to one player does not wait behind an announcement to thousands.
+      const priority = notificationIds.length;
+      await enqueueJob(context, 'deliverNotifications', { notificationIds }, { priority });
     }
   });
 }
@@ -84,6 +86,11 @@ export async function markNotificationsRead(context, { userId, ids, tab }) {
 export async function markSubjectNotificationsRead(context, { userIds, data }) {
   const now = context.clock.now();
   await publishInboxUpdate(context, await queries.markAnswered(context.db, { userIds, data, now }));
+}
+
+/** Removes the notifications whose data contains `data` from every inbox. It scans the table. */
+export function deleteSubjectNotifications({ db }, { data }) {
+  return queries.deleteByData(db, { data });
 }
 
 export function deleteUserNotifications({ db }, { userId }) {
