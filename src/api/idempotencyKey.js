@@ -1,0 +1,5 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+export function createIdempotencyKey() {
+  return nanoid();
+}

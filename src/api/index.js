@@ -1,0 +1,4 @@
+export * from './generatedApi';
+export { getErrorMessage } from './errorMessage';
+export { createIdempotencyKey } from './idempotencyKey';
+export { definePagedEndpoint, getPagedItems } from './paging';

@@ -1,0 +1,2 @@
+export { SessionEffects } from './components/SessionEffects';
+export { useSignOut } from './useSignOut';

@@ -1,0 +1,21 @@
+import { useGetHomeQuery } from '../../../api';
+import { QueryState, Screen, Skeleton } from '../../../components';
+import { HomeHeader } from '../components/HomeHeader';
+import { OrganizeButtons } from '../components/OrganizeButtons';
+
+export function HomeScreen() {
+  const homeQuery = useGetHomeQuery();
+  const { rank, unreadNotificationCount = 0 } = homeQuery.data ?? {};
+
+  return (
+    <Screen
+      variant="tab"
+      header={<HomeHeader rank={rank} unreadNotificationCount={unreadNotificationCount} />}
+      onRefresh={homeQuery.refetch}
+    >
+      <QueryState query={homeQuery} skeleton={<Skeleton shape="detail" />}>
+        {() => <OrganizeButtons />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+export { useCurrentUser } from './useCurrentUser';
+export { useIdempotencyKey } from './useIdempotencyKey';
+export { useIsOffline } from './useIsOffline';
+export { useOpenTab } from './useOpenTab';
+export { usePendingLink, useSetPendingLink } from './usePendingLink';
+export { SocketContext, useSocket, useSocketEvent } from './useSocket';
+export { useSubmit } from './useSubmit';

@@ -1,0 +1,42 @@
+import { StackActions } from '@react-navigation/native';
+import i18next from 'i18next';
+import { useEffect, useRef } from 'react';
+import { shallowEqual, useDispatch } from 'react-redux';
+import { showErrorToast } from '../components';
+import { usePendingLink } from '../hooks';
+import { clearPendingLink } from '../store/pendingLinkSlice';
+import { findRouteByPath } from './links';
+
+function openPath(navigationRef, { path, isAfterSignUp }) {
+  const route = findRouteByPath(path);
+  if (!route) {
+    showErrorToast(i18next.t('app:unknownLink'));
+    return;
+  }
+  if (route.isTab) {
+    navigationRef.navigate('Tabs', { screen: route.name, params: route.params }, { pop: true });
+    return;
+  }
+  // `isAfterSignUp` is last so that a link's query string cannot set it.
+  const params = { ...route.params, isAfterSignUp };
+  const currentRoute = navigationRef.getCurrentRoute();
+  if (currentRoute.name !== route.name || !shallowEqual(currentRoute.params, params)) {
+    navigationRef.dispatch(StackActions.push(route.name, params));
+  }
+}
+
+/** Opens the pending link once a player with a profile is signed in. */
+export function usePendingLinkNavigation({ navigationRef, isNavigationReady, accountState }) {
+  const dispatch = useDispatch();
+  const path = usePendingLink();
+  const previousAccountStateRef = useRef(accountState);
+
+  useEffect(() => {
+    const isAfterSignUp = previousAccountStateRef.current === 'noProfile';
+    previousAccountStateRef.current = accountState;
+    if (path && isNavigationReady && accountState === 'ready') {
+      dispatch(clearPendingLink());
+      openPath(navigationRef, { path, isAfterSignUp });
+    }
+  }, [accountState, dispatch, isNavigationReady, navigationRef, path]);
+}

@@ -1,0 +1,67 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { api } from '../api';
+import { connectivitySlice } from './connectivitySlice';
+import { offlineCacheMiddleware, offlineCacheTransform } from './offlineCache';
+import { pendingLinkSlice } from './pendingLinkSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { endSession, sessionSlice } from './sessionSlice';
+
+const CACHE_WRITE_INTERVAL_MS = 250;
+// With a timeout, a slow read would start from the initial state and overwrite the stored session.
+const STORAGE_OPTIONS = { storage: AsyncStorage, timeout: 0 };
+
+function resetOnSignOut(reducer) {
+  return (state, action) => reducer(endSession.match(action) ? undefined : state, action);
+}
+
+function createRootReducer(featureReducers) {
+  const apiReducer = persistReducer(
+    {
+      ...STORAGE_OPTIONS,
+      key: 'apiCache',
+      whitelist: ['queries'],
+      transforms: [offlineCacheTransform],
+      throttle: CACHE_WRITE_INTERVAL_MS,
+    },
+    api.reducer,
+  );
+  const accountReducers = Object.fromEntries(
+    Object.entries(featureReducers).map(([name, reducer]) => [name, resetOnSignOut(reducer)]),
+  );
+  return persistReducer(
+    { ...STORAGE_OPTIONS, key: 'root', blacklist: [api.reducerPath, 'connectivity'] },
+    combineReducers({
+      [api.reducerPath]: apiReducer,
+      connectivity: connectivitySlice.reducer,
+      pendingLink: resetOnSignOut(pendingLinkSlice.reducer),
+      preferences: preferencesSlice.reducer,
+      session: sessionSlice.reducer,
+      ...accountReducers,
+    }),
+  );
+}
+
+/** Returns the store, and `rehydration`, which resolves when the stored state is loaded. */
+export function createStore({ services, featureReducers, preloadedState }) {
+  const listenerMiddleware = createListenerMiddleware();
+  listenerMiddleware.startListening({
+    actionCreator: endSession,
+    effect: (action, { dispatch }) => dispatch(api.util.resetApiState()),
+  });
+
+  const store = configureStore({
+    reducer: createRootReducer(featureReducers),
+    preloadedState,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { services } },
+        // Both development checks traverse the whole API cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(listenerMiddleware.middleware, offlineCacheMiddleware, api.middleware),
+  });
+  const rehydration = new Promise((resolve) => persistStore(store, null, resolve));
+  return { store, rehydration };
+}
