@@ -1,6 +1,6 @@
 import { useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, ListGroup, ListRow, Text } from '../../src/components';
+import { Avatar, Input, ListGroup, ListRow, Text } from '../../src/components';
 import { createStyles } from '../../src/theme';
 
 const TEST_LOGINS = [
@@ -64,6 +64,13 @@ export function AccountPicker({ ref }) {
             onPress={() => resolveRequest(null)}
           />
         </ListGroup>
+        <Input
+          aria-label="Other login name"
+          placeholder="Other login name"
+          autoCapitalize="none"
+          returnKeyType="go"
+          onSubmitEditing={({ nativeEvent }) => resolveRequest(nativeEvent.text.trim())}
+        />
       </View>
     </View>
   );

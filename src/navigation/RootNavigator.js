@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
-import { StatusBar } from 'react-native';
 import { useSelector } from 'react-redux';
 import { OverlayProvider } from '../components';
 import { SessionEffects } from '../features/auth';
@@ -53,7 +52,6 @@ export function RootNavigator() {
       theme={navigationTheme}
       onReady={() => setIsNavigationReady(true)}
     >
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <OverlayProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {accountState === 'ready' && <Stack.Screen name="Tabs" component={TabNavigator} />}

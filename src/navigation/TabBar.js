@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
-import { Badge, Icon, Text, Touchable } from '../components';
+import { Badge, formatLabelWithBadge, Icon, Text, Touchable } from '../components';
 import { useTabBadges } from '../features/notifications';
 import { createStyles } from '../theme';
 import { tabs } from './tabs';
@@ -47,7 +47,7 @@ function TabButton({ tab, isSelected, unreadCount, onPress }) {
   return (
     <Touchable
       role="tab"
-      aria-label={unreadCount > 0 ? t('tabs.unread', { tab: title, count: unreadCount }) : title}
+      aria-label={formatLabelWithBadge(title, unreadCount)}
       isSelected={isSelected}
       onPress={onPress}
       style={styles.tab}
@@ -56,9 +56,7 @@ function TabButton({ tab, isSelected, unreadCount, onPress }) {
       <Text variant="small" color={color} numberOfLines={1}>
         {title}
       </Text>
-      <View style={styles.badge}>
-        <Badge count={unreadCount} />
-      </View>
+      <Badge count={unreadCount} style={styles.badge} />
     </Touchable>
   );
 }

@@ -43,7 +43,7 @@ function createRootReducer(featureReducers) {
   );
 }
 
-/** Returns the store, and `rehydration`, which resolves when the stored state is loaded. */
+/** The returned `rehydration` promise resolves when the stored state is loaded. */
 export function createStore({ services, featureReducers, preloadedState }) {
   const listenerMiddleware = createListenerMiddleware();
   listenerMiddleware.startListening({
@@ -62,6 +62,9 @@ export function createStore({ services, featureReducers, preloadedState }) {
         serializableCheck: false,
       }).concat(listenerMiddleware.middleware, offlineCacheMiddleware, api.middleware),
   });
-  const rehydration = new Promise((resolve) => persistStore(store, null, resolve));
-  return { store, rehydration };
+  let persistor;
+  const rehydration = new Promise((resolve) => {
+    persistor = persistStore(store, null, resolve);
+  });
+  return { store, persistor, rehydration };
 }

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StatusBar, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Ball, Column, CourtCover, Row, Text } from '../../../components';
+import { Ball, Column, CourtCover, Row, ScreenStatusBar, Text } from '../../../components';
 import { createStyles, spacing } from '../../../theme';
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  cover: { position: 'absolute', top: 0, right: 0, left: 0, height: '68%' },
+  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   content: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xl, padding: spacing.xl },
   tagline: { fontSize: 17, lineHeight: 22 },
 }));
@@ -18,7 +18,7 @@ export function SignInLayout({ children }) {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <StatusBar barStyle="light-content" />
+      <ScreenStatusBar isOverDarkContent />
       <CourtCover surface="clay" layout="full" hasBall style={styles.cover} />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <Column>

@@ -11,7 +11,7 @@ export function HomeHeader({ rank, unreadNotificationCount }) {
   const rankText = rank && t(`rank.${rank.scope}`, { position: formatNumber(rank.position) });
 
   return (
-    <Row isFlexible>
+    <Row gap="md">
       <Touchable aria-label={t('myProfile')} onPress={() => openTab('Profile')}>
         <Avatar player={user} />
       </Touchable>

@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
+export const BUNDLE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/preview');
+export const SCREENSHOT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
