@@ -1,6 +1,6 @@
 import Mapbox from '@rnmapbox/maps';
 import { useMemo, useRef } from 'react';
-import { calculateMapBounds } from './mapBounds';
+import { calculateMapBounds, calculateVisibleRadiusKm } from './mapBounds';
 
 /** Call it only with a token: on Android, any Mapbox call without one crashes the app. */
 export async function configureMapbox(accessToken) {
@@ -15,6 +15,7 @@ export function MapView({
   isDark,
   isInteractive = true,
   onPressMap,
+  onRadiusChange,
   onLoadError,
   style,
 }) {
@@ -27,6 +28,12 @@ export function MapView({
 
   function handlePress({ geometry: { coordinates } }) {
     onPressMap?.({ lat: coordinates[1], lon: coordinates[0] });
+  }
+
+  function handleIdle({ properties }) {
+    const [east, north] = properties.bounds.ne;
+    const [west, south] = properties.bounds.sw;
+    onRadiusChange?.(calculateVisibleRadiusKm({ north, south, east, west }));
   }
 
   function handleLoad() {
@@ -53,6 +60,7 @@ export function MapView({
       attributionEnabled
       logoEnabled
       onPress={handlePress}
+      onMapIdle={handleIdle}
       onDidFinishLoadingMap={handleLoad}
       onMapLoadingError={handleLoadingError}
     >
