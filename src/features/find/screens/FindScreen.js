@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen, Segments } from '../../../components';
+import { RankingSegment } from '../../ranking';
 import { PlayersSegment } from '../components/PlayersSegment';
 import { SearchAreaButton } from '../components/SearchAreaButton';
 
-const SEGMENTS = [{ name: 'players', Content: PlayersSegment, LocationButton: SearchAreaButton }];
+const SEGMENTS = [
+  { name: 'players', Content: PlayersSegment, LocationButton: SearchAreaButton },
+  { name: 'ranking', Content: RankingSegment, LocationButton: SearchAreaButton },
+];
 
 export function FindScreen({ navigation, route }) {
   const { t } = useTranslation('find');

@@ -12,6 +12,8 @@ import {
 } from '../../../components';
 import { useCurrentUser } from '../../../hooks';
 import { ProfileAvatar, ProfileSummary } from '../../profile';
+import { PlayerStatsSection } from '../../stats';
+import { PlayerTrophiesSection } from '../../trophies';
 import { PlayerAvailability } from '../components/PlayerAvailability';
 
 export function PlayerProfileScreen({ navigation, route }) {
@@ -52,6 +54,8 @@ export function PlayerProfileScreen({ navigation, route }) {
         {() => (
           <>
             <ProfileSummary player={player} />
+            <PlayerStatsSection playerId={playerId} />
+            <PlayerTrophiesSection playerId={playerId} />
             <PlayerAvailability player={player} isCurrentUser={isCurrentUser} />
           </>
         )}

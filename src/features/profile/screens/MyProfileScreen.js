@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { useCurrentUser } from '../../../hooks';
 import { createStyles } from '../../../theme';
+import { PlayerStatsSection } from '../../stats';
 import { AvailabilityList } from '../components/AvailabilityList';
 import { CityPrompt } from '../components/CityPrompt';
 import { ProfileAvatar, ProfileSummary } from '../components/ProfileSummary';
@@ -59,6 +60,7 @@ export function MyProfileScreen({ navigation }) {
       </Row>
       <ProfileSummary player={user} />
       {user.lat === null && <CityPrompt isCompact />}
+      <PlayerStatsSection playerId={user.id} />
       <ListGroup>
         {MENU_ITEMS.map(({ routeName, icon }) => (
           <ListRow
