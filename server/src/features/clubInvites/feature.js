@@ -1,1 +1,9 @@
-export const clubInvitesFeature = {};
+import { deleteUserJoinRequests } from './joinRequestQueries.js';
+import { joinRequestNotificationTypes } from './notificationTypes.js';
+import { createClubInvitesRouter } from './routes.js';
+
+export const clubInvitesFeature = {
+  createRouter: createClubInvitesRouter,
+  notificationTypes: joinRequestNotificationTypes,
+  deleteUserData: (context, { userId }) => deleteUserJoinRequests(context.db, { userId }),
+};

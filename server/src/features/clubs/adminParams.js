@@ -1,4 +1,5 @@
-/** Returns the parameters that every service behind an admin route of `/clubs/:id` takes. */
+/** Returns `clubId`, `adminId` and the other path parameters of an admin route under `/clubs/:id`. */
 export function getAdminParams(request) {
-  return { clubId: request.params.id, adminId: request.user.id };
+  const { id: clubId, ...otherParams } = request.params;
+  return { ...otherParams, clubId, adminId: request.user.id };
 }

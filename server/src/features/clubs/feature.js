@@ -1,1 +1,7 @@
-export const clubsFeature = {};
+import { registerClubCommands } from './commands.js';
+import { createClubsRouter } from './routes.js';
+
+export const clubsFeature = {
+  createRouter: createClubsRouter,
+  registerCommands: registerClubCommands,
+};

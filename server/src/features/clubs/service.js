@@ -14,17 +14,21 @@ import {
   updateClubRow,
 } from './queries.js';
 
-async function getClubWithRole(context, { clubId, userId }) {
-  const club = await findClubWithRole(context.db, { clubId, userId });
+function requireClub(club, clubId) {
   if (!club) {
     throw createProblem('NOT_FOUND', { detail: `club ${clubId} does not exist` });
   }
   return club;
 }
 
+/** Returns the clubs row, locked until the transaction ends. */
+export async function requireLockedClub(context, { clubId }) {
+  return requireClub(await lockClub(context.db, { clubId }), clubId);
+}
+
 /** Returns the clubs row with `isAdmin`. Throws 404 NOT_FOUND or 403 NOT_CLUB_MEMBER. */
 export async function assertClubMember(context, { clubId, userId }) {
-  const club = await getClubWithRole(context, { clubId, userId });
+  const club = requireClub(await findClubWithRole(context.db, { clubId, userId }), clubId);
   if (club.isAdmin === null) {
     throw createProblem('NOT_CLUB_MEMBER');
   }
@@ -33,7 +37,7 @@ export async function assertClubMember(context, { clubId, userId }) {
 
 /** Returns the clubs row. Throws 404 NOT_FOUND or 403 NOT_CLUB_ADMIN. */
 export async function assertClubAdmin(context, { clubId, userId }) {
-  const club = await getClubWithRole(context, { clubId, userId });
+  const club = requireClub(await findClubWithRole(context.db, { clubId, userId }), clubId);
   if (!club.isAdmin) {
     throw createProblem('NOT_CLUB_ADMIN');
   }

@@ -1,1 +1,6 @@
-export const memberImportsFeature = {};
+import { createMemberImportsRouter } from './routes.js';
+
+export const memberImportsFeature = {
+  createRouter: createMemberImportsRouter,
+  largeBodyPaths: ['/clubs/:id/member-imports'],
+};

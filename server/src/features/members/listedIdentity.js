@@ -11,9 +11,16 @@ export function getNameKey(name) {
   return splitNameWords(name).join(' ');
 }
 
-export function buildListedSearchText({ listedName, memberNumber }) {
+function buildListedSearchText({ listedName, memberNumber }) {
   const terms = new Set([listedName, memberNumber, getNumberKey(memberNumber)]);
   return normalizeSearchText([...terms].filter(Boolean).join(' '));
+}
+
+/** Serializes entries for jsonb_to_recordset, each with the `searchText` of its name and number. */
+export function serializeListedEntries(entries) {
+  return JSON.stringify(
+    entries.map((entry) => ({ ...entry, searchText: buildListedSearchText(entry) })),
+  );
 }
 
 /**

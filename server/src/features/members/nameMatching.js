@@ -4,7 +4,7 @@ const MIN_MATCHING_WORDS = 2;
 
 /** Splits a name into lower-case, unaccented words. "O'Connor" is one word, "Jean-Luc" two. */
 export function splitNameWords(name) {
-  return normalizeSearchText(name.replace(/['’‘`´]/g, '')).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return normalizeSearchText(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
 /** Groups the indexes of `names` by their sorted words, so that namesakes are compared once. */
@@ -87,4 +87,15 @@ export function findNameMatches({ names, candidateNames, limit }) {
 
 export function isNameMatch(name, otherName) {
   return findNameMatches({ names: [name], candidateNames: [otherName], limit: 1 })[0].length > 0;
+}
+
+/** For each list of matches, returns its only match if no other list has it, and otherwise null. */
+export function findExclusiveMatches(matchLists) {
+  const occurrenceCounts = new Map();
+  for (const match of matchLists.flat()) {
+    occurrenceCounts.set(match, (occurrenceCounts.get(match) ?? 0) + 1);
+  }
+  return matchLists.map((matches) =>
+    matches.length === 1 && occurrenceCounts.get(matches[0]) === 1 ? matches[0] : null,
+  );
 }

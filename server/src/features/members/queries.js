@@ -1,7 +1,7 @@
 import { queryRow, queryRows } from '../../database/query.js';
 import { buildNameBindings, buildNameCondition } from '../players/nameSearch.js';
 import { buildPlayerSummarySql } from '../players/playerSummary.js';
-import { buildListedSearchText } from './listedIdentity.js';
+import { serializeListedEntries } from './listedIdentity.js';
 
 const MEMBERS_SQL = `
   SELECT u.id, u.display_name, u.level, u.status, u.city,
@@ -16,12 +16,6 @@ const MEMBER_SEARCH_TEXT_SQL = "(m.player_search_name || ' ' || m.listed_search_
 
 const ENTRIES_SQL = `jsonb_to_recordset(:entries)
   AS e("userId" uuid, "addedBy" uuid, "listedName" text, "memberNumber" text, "searchText" text)`;
-
-function serializeEntries(entries) {
-  return JSON.stringify(
-    entries.map((entry) => ({ ...entry, searchText: buildListedSearchText(entry) })),
-  );
-}
 
 /**
  * Inserts the memberships that do not exist yet and returns their user ids.
@@ -38,7 +32,7 @@ export async function insertMemberships(db, { clubId, entries, now }) {
      JOIN users u ON u.id = e."userId" AND u.status IN ('active', 'suspended')
      ON CONFLICT DO NOTHING
      RETURNING user_id`,
-    { clubId, entries: serializeEntries(entries), now },
+    { clubId, entries: serializeListedEntries(entries), now },
   );
   return rows.map((row) => row.userId);
 }
@@ -52,7 +46,7 @@ export async function updateListedIdentities(db, { clubId, entries }) {
        listed_search_text = e."searchText"
      FROM ${ENTRIES_SQL}
      WHERE m.club_id = :clubId AND m.user_id = e."userId"`,
-    { clubId, entries: serializeEntries(entries) },
+    { clubId, entries: serializeListedEntries(entries) },
   );
 }
 
@@ -97,7 +91,7 @@ export function listMemberPage(db, { clubId, name, after, limit }) {
 export function listAllMembers(db, { clubId }) {
   return queryRows(
     db,
-    `SELECT m.user_id AS id, u.display_name, m.player_search_name AS search_name,
+    `SELECT m.user_id AS id, u.display_name, u.level, u.status, u.city,
        m.is_admin, m.listed_name, m.member_number, m.added_at
      FROM memberships m
      JOIN users u ON u.id = m.user_id
