@@ -16,6 +16,6 @@ export const notificationsFeature = {
   ],
   locales: { en, es },
   reducers: { notifications: notificationsSlice.reducer },
-  socketEventTags: { 'notifications:update': ['Notifications'] },
+  socketEventTags: { notification: ['Notifications'], 'notifications:update': ['Notifications'] },
   SignedInEffects: NotificationEffects,
 };
