@@ -12,9 +12,9 @@ import { createStore } from './store/createStore';
 export function registerApp(services, { Wrapper = Fragment } = {}) {
   services.crashReporter.start();
   initializeI18n(featureLocales);
-  const { store, rehydration } = createStore({ services, featureReducers });
+  const { store, persistor, rehydration } = createStore({ services, featureReducers });
   syncLanguageWithStore(store);
-  registerNotificationHandlers({ services, store, rehydration });
+  registerNotificationHandlers({ services, store, persistor, rehydration });
 
   function AppRoot() {
     return (

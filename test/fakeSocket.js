@@ -5,6 +5,7 @@ import { act } from '@testing-library/react-native';
 export function createFakeSocket() {
   const serverEvents = new EventEmitter();
   const socket = {
+    active: true,
     connected: true,
     emit: jest.fn(),
     connect: jest.fn(),

@@ -1,43 +1,24 @@
 import { randomBytes } from 'node:crypto';
-import fs from 'node:fs';
-import path from 'node:path';
-import { parseEnv } from 'node:util';
-import pg from 'pg';
-import { SERVER_DIRECTORY } from './paths';
-
-const DEFAULT_DATABASE_URL = 'postgres://volea:volea@localhost:5432/volea';
-
-function buildDatabaseUrl(databaseName) {
-  const envFilePath = path.join(SERVER_DIRECTORY, '.env');
-  const fileSettings = fs.existsSync(envFilePath)
-    ? parseEnv(fs.readFileSync(envFilePath, 'utf8'))
-    : {};
-  const url = new URL(
-    process.env.DATABASE_URL ?? fileSettings.DATABASE_URL ?? DEFAULT_DATABASE_URL,
-  );
-  url.pathname = databaseName;
-  return url.href;
-}
-
-export async function connectToDatabase(databaseUrl) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  return client;
-}
-
-async function runMaintenanceQuery(sql) {
-  const client = await connectToDatabase(buildDatabaseUrl('postgres'));
-  await client.query(sql);
-  await client.end();
-}
 
 /** Creates an empty database on the PostgreSQL server of DATABASE_URL. */
 export async function createTemporaryDatabase() {
+  // The server's files are ES modules, which this CommonJS package can load only with import().
+  const { loadLocalConfig, readEnvironment } = await import('../../server/src/config.js');
+  const { connectClient } = await import('../../server/src/database/connectClient.js');
+  const { createDatabaseIfAbsent, dropDatabase, replaceDatabaseName } =
+    await import('../../server/dev/databases.js');
+
   const name = `volea_e2e_${randomBytes(6).toString('hex')}`;
-  await runMaintenanceQuery(`CREATE DATABASE ${name}`);
+  const url = replaceDatabaseName(loadLocalConfig(readEnvironment()).databaseUrl, name);
+  await createDatabaseIfAbsent(url);
+  const client = await connectClient(url);
   return {
-    url: buildDatabaseUrl(name),
-    drop: () => runMaintenanceQuery(`DROP DATABASE ${name} WITH (FORCE)`),
+    url,
+    client,
+    async drop() {
+      await client.end();
+      await dropDatabase(url);
+    },
   };
 }
 

@@ -1,28 +1,32 @@
 import fs from 'node:fs/promises';
 import { test as baseTest, expect } from '@playwright/test';
 import { createPlayerAccount } from './accounts';
-import { connectToDatabase, createDatabaseCleaner, createTemporaryDatabase } from './database';
+import { createDatabaseCleaner, createTemporaryDatabase } from './database';
 import { createPhonePage } from './phonePage';
 import { runServerScript, startApiServer, startPreviewServer } from './servers';
 
 const WORKER_SCOPE = { scope: 'worker', timeout: 180_000 };
 
-async function provideApiServer({ hasDemoData }, use) {
-  const { url: databaseUrl, drop: dropDatabase } = await createTemporaryDatabase();
+async function provideApiServer({ hasDemoData, isProductionServer }, use) {
+  const {
+    url: databaseUrl,
+    client: database,
+    drop: dropDatabase,
+  } = await createTemporaryDatabase();
   try {
-    const env = { SEED_DEMO_DATA: String(hasDemoData) };
-    const server = await startApiServer({ entryPath: 'dev/index.js', databaseUrl, env });
-    await use({ ...server, databaseUrl });
+    if (isProductionServer) {
+      await runServerScript({ scriptArguments: ['bin/migrate.js'], databaseUrl });
+    }
+    const server = await startApiServer({
+      entryPath: isProductionServer ? 'src/index.js' : 'dev/index.js',
+      databaseUrl,
+      env: { SEED_DEMO_DATA: String(hasDemoData) },
+    });
+    await use({ ...server, database, databaseUrl });
     await server.stop();
   } finally {
     await dropDatabase();
   }
-}
-
-async function provideDatabase({ apiServer }, use) {
-  const client = await connectToDatabase(apiServer.databaseUrl);
-  await use(client);
-  await client.end();
 }
 
 async function providePreviewUrl({ apiUrl }, use) {
@@ -63,10 +67,11 @@ async function providePageFactory({ browser, previewUrl }, use) {
 
 export const test = baseTest.extend({
   hasDemoData: [false, { scope: 'worker', option: true }],
+  isProductionServer: [false, { scope: 'worker', option: true }],
   apiServer: [provideApiServer, WORKER_SCOPE],
   apiUrl: [({ apiServer }, use) => use(apiServer.url), WORKER_SCOPE],
   previewUrl: [providePreviewUrl, WORKER_SCOPE],
-  database: [provideDatabase, WORKER_SCOPE],
+  database: [({ apiServer }, use) => use(apiServer.database), WORKER_SCOPE],
   cleanDatabase: [
     async ({ database }, use) => use(await createDatabaseCleaner(database)),
     WORKER_SCOPE,

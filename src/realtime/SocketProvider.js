@@ -6,10 +6,12 @@ import { useServices } from '../services';
 import { refetchActiveQueries } from '../store/refetchListeners';
 import { selectCurrentUser, selectToken } from '../store/sessionSlice';
 
+const CONNECTION_LOSS_EVENTS = ['connect_error', 'disconnect'];
+const MAX_RECONNECTION_DELAY_MS = 10_000;
 const SOCKET_OPTIONS = {
   transports: ['websocket'],
   reconnectionDelay: 1_000,
-  reconnectionDelayMax: 30_000,
+  reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
 };
 
 function selectSocketToken(state) {
@@ -23,21 +25,35 @@ function addCacheListeners({ socket, eventTags, dispatch }) {
 
   // Events emitted while the socket was disconnected are lost.
   let hasMissedEvents = false;
-  socket.on('connect_error', () => {
-    hasMissedEvents = true;
-  });
-  socket.on('disconnect', (reason) => {
-    hasMissedEvents = true;
-    if (reason === 'io server disconnect') {
-      // The server closes the sockets of a revoked session. The refetch's 401 signs the player out.
-      dispatch(api.util.invalidateTags(['Me']));
-    }
-  });
+  for (const eventName of CONNECTION_LOSS_EVENTS) {
+    socket.on(eventName, () => {
+      hasMissedEvents = true;
+    });
+  }
   socket.on('connect', () => {
     if (hasMissedEvents) {
       dispatch(refetchActiveQueries());
     }
   });
+}
+
+/**
+ * Socket.IO retries by itself unless the server refused or closed the socket. That means a revoked
+ * session, which the 401 of `GET /me` then ends, or a temporary fault. Returns a cleanup function.
+ */
+function retryRefusedConnections({ socket, dispatch }) {
+  let retryTimeoutId;
+  function handleConnectionLoss() {
+    if (!socket.active) {
+      dispatch(api.util.invalidateTags(['Me']));
+      retryTimeoutId = setTimeout(() => socket.connect(), MAX_RECONNECTION_DELAY_MS);
+    }
+  }
+  CONNECTION_LOSS_EVENTS.forEach((eventName) => socket.on(eventName, handleConnectionLoss));
+  return () => {
+    CONNECTION_LOSS_EVENTS.forEach((eventName) => socket.off(eventName, handleConnectionLoss));
+    clearTimeout(retryTimeoutId);
+  };
 }
 
 /**
@@ -56,8 +72,10 @@ export function SocketProvider({ eventTags, children }) {
     }
     const sessionSocket = createSocket(apiUrl, { ...SOCKET_OPTIONS, auth: { token } });
     addCacheListeners({ socket: sessionSocket, eventTags, dispatch });
+    const stopRetrying = retryRefusedConnections({ socket: sessionSocket, dispatch });
     setSocket(sessionSocket);
     return () => {
+      stopRetrying();
       sessionSocket.disconnect();
       setSocket(null);
     };
