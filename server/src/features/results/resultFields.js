@@ -1,6 +1,8 @@
+import { addMilliseconds, HOUR_MS } from '../../utils/dates.js';
+import { isParticipant } from '../matches/matchState.js';
 import { calculateMatchPoints } from './points.js';
 
-export const RESPONSE_TIMEOUT_MS = 72 * 60 * 60 * 1000;
+const RESPONSE_TIMEOUT_MS = 72 * HOUR_MS;
 const MAX_DISPUTE_COUNT = 3;
 
 /** The values of a match that has no match_results row. */
@@ -23,11 +25,7 @@ const EMPTY_RESULT = {
 
 /** Returns the instant at which an unanswered submission or not-played report takes effect. */
 export function getResponseDeadline(startedAt) {
-  return new Date(new Date(startedAt).getTime() + RESPONSE_TIMEOUT_MS);
-}
-
-export function isMatchPlayer(match, userId) {
-  return userId === match.creatorId || userId === match.opponentId;
+  return addMilliseconds(new Date(startedAt), RESPONSE_TIMEOUT_MS);
 }
 
 /** Whether a dispute of `result` can only be resolved in the operator console. */
@@ -42,7 +40,7 @@ function formatInstant(instant) {
 /** Builds the MatchResultFields of the API from a matches row and its match_results row or null. */
 export function buildResultFields({ match, result: storedResult, viewerId }) {
   const result = storedResult ?? EMPTY_RESULT;
-  const playersOnly = isMatchPlayer(match, viewerId) ? result : EMPTY_RESULT;
+  const playersOnly = isParticipant(match, viewerId) ? result : EMPTY_RESULT;
   const isPending = match.state === 'pending_validation';
   const isCancellationPending = match.state === 'accepted' && playersOnly.notPlayedBy !== null;
 
@@ -71,7 +69,7 @@ export function buildResultFields({ match, result: storedResult, viewerId }) {
 
 /** Lists the result actions that `viewerId` may take on `match` at `now`. */
 export function listResultActions({ match, result: storedResult, viewerId, now }) {
-  if (!isMatchPlayer(match, viewerId)) {
+  if (!isParticipant(match, viewerId)) {
     return [];
   }
   const result = storedResult ?? EMPTY_RESULT;

@@ -1,1 +1,3 @@
-export const statsFeature = {};
+import { createStatsRouter } from './routes.js';
+
+export const statsFeature = { createRouter: createStatsRouter };

@@ -1,1 +1,7 @@
-export const trophiesFeature = {};
+import { deleteUserTrophies } from './queries.js';
+import { createTrophiesRouter } from './routes.js';
+
+export const trophiesFeature = {
+  createRouter: createTrophiesRouter,
+  deleteUserData: (context, { userId }) => deleteUserTrophies(context.db, { userId }),
+};
