@@ -4,6 +4,7 @@ import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import express from 'express';
+import { checkServerHealth } from '../../dev/previewServer/checkServerHealth';
 import { createPreviewApp } from '../../dev/previewServer/createPreviewApp';
 import { BUNDLE_DIRECTORY, SERVER_DIRECTORY } from './paths';
 
@@ -17,13 +18,6 @@ async function findFreePort() {
   const { port } = probe.address();
   await once(probe.close(), 'close');
   return port;
-}
-
-function checkHealth(serverUrl) {
-  return fetch(`${serverUrl}/health`).then(
-    (response) => response.ok,
-    () => false,
-  );
 }
 
 /** Runs a server entry point on a free port, and resolves once it is healthy. */
@@ -49,7 +43,7 @@ export async function startApiServer({ entryPath, databaseUrl, env }) {
   serverProcess.stdout.on('data', (chunk) => outputChunks.push(chunk));
   serverProcess.stderr.on('data', (chunk) => outputChunks.push(chunk));
 
-  while (!(await checkHealth(url))) {
+  while (!(await checkServerHealth(url))) {
     if (serverProcess.exitCode !== null) {
       throw new Error(
         `${entryPath} exited with code ${serverProcess.exitCode}:\n${outputChunks.join('')}`,
