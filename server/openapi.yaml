@@ -3378,7 +3378,7 @@ components:
         - booking
         - inviteCode
         - inviteUrl
-        - expiresAt
+        - inviteExpiresAt
         - closedBy
         - proposal
       properties:
@@ -3481,11 +3481,10 @@ components:
         inviteUrl:
           type: string
           nullable: true
-        expiresAt:
+        inviteExpiresAt:
           type: string
           format: date-time
           nullable: true
-          description: Set while the invitation is unanswered.
         closedBy:
           type: string
           nullable: true

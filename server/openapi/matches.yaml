@@ -284,12 +284,49 @@ components:
     MatchFields:
       description: The fields from `place` to `proposal` are null for anyone but the two players.
       type: object
-      required: [id, state, creatorId, opponentId, creator, opponent, scheduledAt, format, surface, isOpen, city, isExpired, commentCount, createdAt, allowedActions, clash, place, note, bookingId, booking, inviteCode, inviteUrl, expiresAt, closedBy, proposal]
+      required:
+        [
+          id,
+          state,
+          creatorId,
+          opponentId,
+          creator,
+          opponent,
+          scheduledAt,
+          format,
+          surface,
+          isOpen,
+          city,
+          isExpired,
+          commentCount,
+          createdAt,
+          allowedActions,
+          clash,
+          place,
+          note,
+          bookingId,
+          booking,
+          inviteCode,
+          inviteUrl,
+          inviteExpiresAt,
+          closedBy,
+          proposal,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         state:
           type: string
-          enum: [invited, accepted, declined, cancelled, played, pending_validation, validated, disputed]
+          enum:
+            [
+              invited,
+              accepted,
+              declined,
+              cancelled,
+              played,
+              pending_validation,
+              validated,
+              disputed,
+            ]
         creatorId: { $ref: '#/components/schemas/Id' }
         opponentId: { type: string, nullable: true }
         creator: { $ref: '#/components/schemas/PlayerSummary' }
@@ -306,7 +343,21 @@ components:
           type: array
           items:
             type: string
-            enum: [accept, decline, cancel, reschedule, acceptProposal, declineProposal, withdrawProposal, submitResult, editResult, validate, reportNotPlayed, comment]
+            enum:
+              [
+                accept,
+                decline,
+                cancel,
+                reschedule,
+                acceptProposal,
+                declineProposal,
+                withdrawProposal,
+                submitResult,
+                editResult,
+                validate,
+                reportNotPlayed,
+                comment,
+              ]
         clash: { $ref: '#/components/schemas/MatchClash' }
         place: { type: string, nullable: true }
         note: { type: string, nullable: true }
@@ -322,10 +373,12 @@ components:
             start: { $ref: '#/components/schemas/Instant' }
             end: { $ref: '#/components/schemas/Instant' }
             isMadeWithMatch: { type: boolean }
-        inviteCode: { type: string, nullable: true, description: Set while the code can be accepted. }
+        inviteCode:
+          { type: string, nullable: true, description: Set while the code can be accepted. }
         inviteUrl: { type: string, nullable: true }
-        expiresAt: { type: string, format: date-time, nullable: true, description: Set while the invitation is unanswered. }
-        closedBy: { type: string, nullable: true, description: The player who declined or cancelled. }
+        inviteExpiresAt: { type: string, format: date-time, nullable: true }
+        closedBy:
+          { type: string, nullable: true, description: The player who declined or cancelled. }
         proposal:
           type: object
           nullable: true

@@ -13,7 +13,7 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-function convertRow(row) {
+export function convertRow(row) {
   if (row?.constructor !== Object) {
     return row;
   }

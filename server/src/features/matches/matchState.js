@@ -61,7 +61,7 @@ export function getViewerRole({ match, viewer, now }) {
 export function isProposalActive({ match, proposal, now }) {
   return (
     Boolean(proposal) &&
-    new Date(proposal.scheduledAt) > now &&
+    proposal.scheduledAt > now &&
     ['invited', 'accepted'].includes(getMatchState(match, now))
   );
 }

@@ -1,0 +1,68 @@
+import { Router } from 'express';
+import { createCodeLookupLimiter } from '../../middleware/rateLimits.js';
+import { getPageLocale, renderPage } from '../../pages/renderPage.js';
+import { formatDateTime } from '../../utils/dates.js';
+import { formatInviteCode } from '../../utils/inviteCode.js';
+import { getInviteCodeExpiry } from '../matches/invitationRules.js';
+import { MATCH_TEXTS } from '../matches/texts.js';
+import { INVITE_PAGE_TEXTS } from './pageTexts.js';
+import { findInvite } from './service.js';
+
+const INVITE_TEMPLATE = new URL('./invitePage.eta', import.meta.url);
+
+function buildInvitePage({ match, locale, now }) {
+  const texts = INVITE_PAGE_TEXTS[locale];
+  const { formats, unknownPlace } = MATCH_TEXTS[locale];
+  const dateOptions = { locale, timeZone: match.creatorTimeZone };
+  const when = formatDateTime(match.scheduledAt, dateOptions);
+  const place = match.place ?? unknownPlace;
+  const formatTitle = match.scheduledAt > now ? texts.formatUpcomingTitle : texts.formatPlayedTitle;
+  const title = formatTitle(match.creator.displayName);
+
+  return {
+    title,
+    description: `${when} · ${place}`,
+    appPath: `/i/${match.inviteCode}`,
+    cover: { surface: match.surface, badge: texts.badge, heading: title },
+    template: INVITE_TEMPLATE,
+    data: {
+      details: [
+        { label: texts.labels.when, value: when },
+        { label: texts.labels.where, value: place },
+        { label: texts.labels.format, value: formats[match.format] },
+        { label: texts.labels.note, value: match.note },
+      ].filter(({ value }) => value),
+      code: formatInviteCode(match.inviteCode),
+      codeLabel: texts.labels.code,
+      codeHint: texts.codeHint,
+      expiry: texts.formatExpiry(formatDateTime(getInviteCodeExpiry(match), dateOptions)),
+    },
+  };
+}
+
+function buildProblemPage({ status, locale }) {
+  const { title, description } = INVITE_PAGE_TEXTS[locale].problems[status];
+  return {
+    status: status === 'unknown' ? 404 : 410,
+    title,
+    description,
+    appPath: '/',
+    cover: { surface: 'hard', heading: title },
+  };
+}
+
+export function createInvitePageRouter(context) {
+  const router = Router();
+
+  router.get('/i/:code', createCodeLookupLimiter(context), async (request, response) => {
+    const locale = getPageLocale(request);
+    const { status, match } = await findInvite(context, { code: request.params.code });
+    const page =
+      status === 'valid'
+        ? buildInvitePage({ match, locale, now: context.clock.now() })
+        : buildProblemPage({ status, locale });
+    await renderPage(context, { request, response, ...page });
+  });
+
+  return router;
+}

@@ -1,0 +1,68 @@
+import { queryRows } from '../../database/query.js';
+import { buildVisibleUserCondition } from '../players/visibility.js';
+import { buildPlayerMatchesSql } from './playerMatchesSql.js';
+
+const RECENT_MATCH_COUNT = 30;
+
+// Matches whose terms the player chose or agreed to.
+const IS_AGREED = `m.state NOT IN ('declined', 'cancelled')
+  AND (m.state <> 'invited' OR m.creator_id = :userId)`;
+
+function buildRecentMatchesSql(condition) {
+  return buildPlayerMatchesSql({ condition, direction: 'DESC', limit: RECENT_MATCH_COUNT });
+}
+
+/** Lists the start times of a player's invitations and accepted matches after `since`. */
+export async function listBusyTimes(db, { userId, since, now, states }) {
+  const sql = buildPlayerMatchesSql({
+    condition: `m.scheduled_at > :since AND m.state = ANY(:states)
+      AND (m.state = 'accepted' OR (m.state = 'invited' AND m.expires_at > :now))`,
+  });
+  const rows = await queryRows(db, `SELECT scheduled_at FROM (${sql}) m`, {
+    userId,
+    since,
+    now,
+    states,
+  });
+  return rows.map((row) => row.scheduledAt);
+}
+
+/** Lists recent places and formats, newest first. A booked court counts as its club. */
+export function listRecentMatchTerms(db, { userId, opponentId }) {
+  const condition = opponentId
+    ? `${IS_AGREED} AND :opponentId IN (m.creator_id, m.opponent_id)`
+    : IS_AGREED;
+  return queryRows(
+    db,
+    `SELECT m.format, COALESCE(club.name, m.place) AS place
+     FROM (${buildRecentMatchesSql(condition)}) m
+     LEFT JOIN bookings booking ON booking.id = m.booking_id
+     LEFT JOIN clubs club ON club.id = booking.club_id
+     ORDER BY m.created_at DESC, m.scheduled_at DESC`,
+    { userId, ...(opponentId && { opponentId }) },
+  );
+}
+
+export function listRecentOpponents(db, { userId, limit }) {
+  return queryRows(
+    db,
+    `SELECT u.id, u.display_name, u.level, u.status
+     FROM (${buildRecentMatchesSql(IS_AGREED)}) m
+     JOIN users u
+       ON u.id = CASE WHEN m.creator_id = :userId THEN m.opponent_id ELSE m.creator_id END
+     WHERE ${buildVisibleUserCondition('u', ':userId')}
+     GROUP BY u.id ORDER BY max(m.scheduled_at) DESC, u.id LIMIT :limit`,
+    { userId, limit },
+  );
+}
+
+export function listFriendsToInvite(db, { userId, limit }) {
+  return queryRows(
+    db,
+    `SELECT u.id, u.display_name, u.level, u.status
+     FROM friendships f JOIN users u ON u.id = f.friend_id
+     WHERE f.user_id = :userId AND f.state = 'accepted' AND u.status = 'active'
+     ORDER BY f.friend_id LIMIT :limit`,
+    { userId, limit },
+  );
+}

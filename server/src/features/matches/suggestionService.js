@@ -1,0 +1,115 @@
+import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/dates.js';
+import { listCourtOptions } from '../bookings/service.js';
+import { toPlayerSummary } from '../players/playerSummary.js';
+import { getVisibleUser, listPlayers } from '../players/service.js';
+import { listNextFreeTimes } from '../profile/availability.js';
+import { MATCH_DURATION_MS, selectAvailability, selectSuggestedTimes } from './suggestedTimes.js';
+import {
+  listBusyTimes,
+  listFriendsToInvite,
+  listRecentMatchTerms,
+  listRecentOpponents,
+} from './suggestionQueries.js';
+
+// More free times than are suggested, so that one with no free court can be passed over.
+const CANDIDATE_TIME_COUNT = 5;
+const OPPONENTS_PER_SOURCE = 8;
+const NAME_SEARCH_LIMIT = 30;
+
+function removeDuplicates(items, getKey) {
+  return items.filter(
+    (item, index) => items.findIndex((other) => getKey(other) === getKey(item)) === index,
+  );
+}
+
+function toBookingOption({ id, start, end, clubName, courtName, surface }) {
+  return { bookingId: id, start, end, clubName, courtName, surface };
+}
+
+async function listTimesToAvoid({ db, clock }, { userId, opponentId }) {
+  const now = clock.now();
+  const range = { now, since: addMilliseconds(now, -MATCH_DURATION_MS) };
+  const timeLists = await Promise.all([
+    listBusyTimes(db, { userId, states: ['invited', 'accepted'], ...range }),
+    opponentId ? listBusyTimes(db, { userId: opponentId, states: ['accepted'], ...range }) : [],
+  ]);
+  return timeLists.flat();
+}
+
+async function getLastUsedTerms({ db }, { userId, opponentId }) {
+  const termLists = await Promise.all([
+    opponentId ? listRecentMatchTerms(db, { userId, opponentId }) : [],
+    listRecentMatchTerms(db, { userId }),
+  ]);
+  const terms = termLists.flat();
+  return {
+    place: terms.find(({ place }) => place !== null)?.place ?? null,
+    format: terms[0]?.format ?? 'bo3',
+  };
+}
+
+export async function getMatchSuggestions(context, { user, opponentId }) {
+  const now = context.clock.now();
+  const { id: userId, timeZone } = user;
+  const [opponent, busyTimes, lastUsedTerms] = await Promise.all([
+    opponentId ? getVisibleUser(context, { userId: opponentId, viewerId: userId }) : null,
+    listTimesToAvoid(context, { userId, opponentId }),
+    getLastUsedTerms(context, { userId, opponentId }),
+  ]);
+
+  const { timeSource, blocks } = selectAvailability({
+    ownBlocks: user.availability,
+    opponentBlocks: opponent?.availability ?? [],
+  });
+  const schedule = { blocks, timeZone, busyTimes };
+  const freeTimes = listNextFreeTimes({ ...schedule, now, count: CANDIDATE_TIME_COUNT });
+  const { bookings, freeSlots } = await listCourtOptions(context, {
+    userId,
+    from: now,
+    to: addMilliseconds(freeTimes.at(-1) ?? now, DAY_MS),
+  });
+  const courtOptions = [...bookings, ...freeSlots];
+  const times = selectSuggestedTimes({ ...schedule, freeTimes, courtOptions });
+
+  return {
+    opponent: opponent && toPlayerSummary(opponent),
+    timeSource,
+    times,
+    ...lastUsedTerms,
+    freeCourts: freeSlots.filter(({ start }) =>
+      times.some((time) => time.getTime() === start.getTime()),
+    ),
+    bookings: bookings.map(toBookingOption),
+  };
+}
+
+/** Lists, for each of the user's clubs, the free slot nearest to `scheduledAt` within an hour. */
+export async function listMatchCourts(context, { user, scheduledAt }) {
+  const { freeSlots } = await listCourtOptions(context, {
+    userId: user.id,
+    from: addMilliseconds(scheduledAt, -HOUR_MS),
+    to: addMilliseconds(scheduledAt, HOUR_MS + MINUTE_MS),
+  });
+  const getOffsetMs = (slot) => Math.abs(slot.start - scheduledAt);
+  const nearestFirst = freeSlots.toSorted(
+    (first, second) => getOffsetMs(first) - getOffsetMs(second),
+  );
+  return { items: removeDuplicates(nearestFirst, (slot) => slot.clubName) };
+}
+
+export async function listMatchOpponents(context, { user, name }) {
+  if (name?.trim()) {
+    const { items } = await listPlayers(context, { viewer: user, name, limit: NAME_SEARCH_LIMIT });
+    return { items: items.map(toPlayerSummary) };
+  }
+  const params = { userId: user.id, limit: OPPONENTS_PER_SOURCE };
+  const [recentOpponents, friends, nearbyPage] = await Promise.all([
+    listRecentOpponents(context.db, params),
+    listFriendsToInvite(context.db, params),
+    user.cityId === null
+      ? null
+      : listPlayers(context, { viewer: user, limit: OPPONENTS_PER_SOURCE }),
+  ]);
+  const players = [...recentOpponents, ...friends, ...(nearbyPage?.items ?? [])];
+  return { items: removeDuplicates(players, (player) => player.id).map(toPlayerSummary) };
+}
