@@ -1,6 +1,7 @@
 export * from './dates';
 export * from './distance';
 export * from './enums';
+export * from './inviteCode';
 export * from './names';
 export * from './relativeTime';
 export * from './text';

@@ -1,0 +1,50 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { QueryState, SectionLabel, Segments, Skeleton, TextField } from '../../../components';
+import { MAX_NOTE_LENGTH } from '../matchLimits';
+import { PlaceSection } from './PlaceSection';
+import { TimeSection } from './TimeSection';
+
+const FORMATS = ['bo3', 'bo5'];
+
+export function MatchFields({ draft, period }) {
+  const { t } = useTranslation('matches');
+  const { control } = draft.form;
+  const { field: formatField } = useController({ control, name: 'format' });
+
+  return (
+    <QueryState
+      query={draft.suggestionsQuery}
+      skeleton={<Skeleton shape="cards" count={3} height={104} />}
+    >
+      {(suggestions) => (
+        <>
+          <TimeSection
+            control={control}
+            suggestions={suggestions}
+            scheduledAt={draft.scheduledAt}
+            period={period}
+          />
+          <PlaceSection draft={draft} lastPlace={suggestions.place} />
+          <SectionLabel title={t('fields.format')} />
+          <Segments
+            label={t('fields.format')}
+            options={FORMATS.map((value) => ({ value, label: t(`common:format.${value}`) }))}
+            value={formatField.value}
+            onChange={formatField.onChange}
+          />
+          <TextField
+            control={control}
+            name="note"
+            label={t('fields.note')}
+            isLabelHidden
+            icon="message-outline"
+            maxLength={MAX_NOTE_LENGTH}
+            enterKeyHint="done"
+          />
+        </>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow, SectionLabel, TextField } from '../../../components';
+import { formatDate, formatTime, formatTimeRange, joinDetails } from '../../../utils';
+import { MAX_PLACE_LENGTH } from '../matchLimits';
+import { getCourtKey, isCourtUsableAt, NO_COURT } from './matchDraft';
+
+export function PlaceSection({ draft, lastPlace }) {
+  const { t } = useTranslation('matches');
+  const { form, courts, court: selectedCourt, scheduledAt } = draft;
+  const changeField = (name, value) => form.setValue(name, value, { shouldDirty: true });
+  const selectNoCourt = () => changeField('courtKey', NO_COURT);
+
+  function selectCourt(court) {
+    changeField('courtKey', getCourtKey(court));
+    if (!isCourtUsableAt(court, scheduledAt)) {
+      changeField('scheduledAt', court.start);
+    }
+  }
+
+  function describeCourt({ bookingId, start, end }) {
+    return bookingId
+      ? t('place.myBooking', {
+          date: formatDate(start, { isInline: true }),
+          timeRange: formatTimeRange(start, end),
+        })
+      : t('place.freeCourt', { time: formatTime(start) });
+  }
+
+  return (
+    <>
+      <SectionLabel title={t('fields.where')} />
+      {courts.length > 0 && (
+        <ListGroup role="radiogroup" aria-label={t('fields.where')}>
+          {courts.map((court) => (
+            <ListRow
+              key={getCourtKey(court)}
+              role="radio"
+              icon={court.bookingId ? 'ticket-confirmation-outline' : 'calendar-check'}
+              title={joinDetails(court.clubName, court.courtName)}
+              subtitle={describeCourt(court)}
+              isSelected={court === selectedCourt}
+              onPress={() => selectCourt(court)}
+            />
+          ))}
+          <ListRow
+            role="radio"
+            icon="map-marker-outline"
+            title={t('place.elsewhere')}
+            subtitle={lastPlace && t('place.lastTime', { place: lastPlace })}
+            isSelected={!selectedCourt}
+            onPress={selectNoCourt}
+          />
+        </ListGroup>
+      )}
+      {!selectedCourt && (
+        <TextField
+          control={form.control}
+          name="place"
+          label={t('fields.place')}
+          isLabelHidden
+          placeholder={t('fields.toBeAgreed')}
+          icon="map-marker-outline"
+          maxLength={MAX_PLACE_LENGTH}
+          enterKeyHint="done"
+          // A typed place must not give way to a court that is free at a time chosen later.
+          onFocus={selectNoCourt}
+        />
+      )}
+    </>
+  );
+}
