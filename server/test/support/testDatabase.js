@@ -50,11 +50,15 @@ function prepareTemplate(templateName) {
   });
 }
 
+export function generateTestDatabaseUrl() {
+  return getDatabaseUrl(`volea_test_${randomBytes(6).toString('hex')}`);
+}
+
 /** Creates a migrated database with a unique name and returns its URL. */
 export async function createTestDatabase() {
   const templateName = getTemplateName();
   await prepareTemplate(templateName);
-  const databaseUrl = getDatabaseUrl(`volea_test_${randomBytes(6).toString('hex')}`);
+  const databaseUrl = generateTestDatabaseUrl();
   await createDatabaseIfAbsent(databaseUrl, { templateName });
   return databaseUrl;
 }

@@ -112,8 +112,8 @@ class TestServer {
   }
 
   /** A connected Socket.IO client, closed after the test. */
-  connectSocket({ token }) {
-    const socket = io(this.url, {
+  connectSocket({ token }, { url } = this) {
+    const socket = io(url, {
       auth: { token },
       transports: ['websocket'],
       reconnection: false,

@@ -24,10 +24,23 @@ async function listCitiesByName(db, { name, timeZone, limit = CANDIDATE_COUNT })
   return key ? listCitiesByKeyPrefix(db, { key, timeZone, limit }) : [];
 }
 
+/** "Marbella, Málaga": the table has no provinces, but most are named after a city of the region. */
+async function filterByProvince(db, { cities, qualifier }) {
+  const capitals = await listCitiesByName(db, { name: qualifier });
+  return cities.filter((city) =>
+    capitals.some(({ isExactMatch, region }) => isExactMatch && region === city.region),
+  );
+}
+
+async function filterByQualifier(db, { cities, qualifier }) {
+  const qualifiedCities = cities.filter((city) => matchesQualifier(city, qualifier));
+  return qualifiedCities.length > 0 ? qualifiedCities : filterByProvince(db, { cities, qualifier });
+}
+
 /** "Valencia, Spain". With an unrecognized qualifier, the name's cities are only suggestions. */
 async function searchWithSeparator(db, { name, qualifier, timeZone }) {
   const cities = await listCitiesByName(db, { name, timeZone });
-  const qualifiedCities = cities.filter((city) => matchesQualifier(city, qualifier));
+  const qualifiedCities = await filterByQualifier(db, { cities, qualifier });
   return qualifiedCities.length > 0
     ? qualifiedCities
     : cities.map((city) => ({ ...city, isExactMatch: false }));

@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { listNearbyCities } from '../../src/features/cities/queries.js';
+import { resolveCity } from '../../src/features/cities/service.js';
+import { calculateDistanceKm } from '../../src/utils/geo.js';
+import { setUpTestServer } from '../support/testServer.js';
+import { createTestAccount } from '../support/userFixtures.js';
+
+const server = setUpTestServer();
+
+const formatCity = (city) => city && `${city.name}, ${city.country}`;
+
+describe('resolveCity', () => {
+  const cases = [
+    ['  ALCALA   de henares ', 'UTC', 'Alcalá de Henares, Spain'],
+    ['Londres', 'UTC', 'London, United Kingdom'],
+    ['CDMX', 'UTC', 'Mexico City, Mexico'],
+    ['Valencia', 'Europe/Madrid', 'Valencia, Spain'],
+    ['Valencia', 'UTC', 'Valencia, Venezuela'],
+    ['Valencia, España', 'UTC', 'Valencia, Spain'],
+    ['Valencia Spain', 'UTC', 'Valencia, Spain'],
+    ['Valencia (Venezuela)', 'Europe/Madrid', 'Valencia, Venezuela'],
+    ['Paris, Texas', 'Europe/Paris', 'Paris, United States'],
+    ['Toledo, Ohio, USA', 'Europe/Madrid', 'Toledo, United States'],
+    ['Barcelona, Cataluña', 'America/Caracas', 'Barcelona, Spain'],
+    ['Getafe, Comunidad de Madrid', 'UTC', 'Getafe, Spain'],
+    ['Marbella, Málaga', 'UTC', 'Marbella, Spain'],
+    ['Getafe, France', 'Europe/Madrid', null],
+    ['Getaf', 'Europe/Madrid', null],
+    ['%', 'UTC', null],
+  ];
+  for (const [city, timeZone, expectedCity] of cases) {
+    test(`resolves "${city}" in ${timeZone} to ${expectedCity}`, async () => {
+      assert.equal(formatCity(await resolveCity(server.context, { city, timeZone })), expectedCity);
+    });
+  }
+});
+
+describe('GET /cities', () => {
+  async function listSuggestions(query, settings) {
+    const agent = server.requestAs(await createTestAccount(server, settings));
+    return (await agent.get('/cities').query(query).expect(200)).body.items.map(formatCity);
+  }
+
+  test("suggests the largest city of the phone's time zone first", async () => {
+    const [firstCity] = await listSuggestions({ query: 'bar', timeZone: 'America/Bogota' });
+
+    assert.equal(firstCity, 'Barranquilla, Colombia');
+  });
+
+  test("names cities and countries in the caller's locale", async () => {
+    const [firstCity] = await listSuggestions({ query: 'london' }, { locale: 'es' });
+
+    assert.equal(firstCity, 'Londres, Reino Unido');
+  });
+
+  test('still suggests a city whose qualifier is not recognized', async () => {
+    assert.deepEqual(await listSuggestions({ query: 'Getafe, zona sur' }), ['Getafe, Spain']);
+  });
+
+  test('returns at most 8 suggestions', async () => {
+    assert.equal((await listSuggestions({ query: 's' })).length, 8);
+  });
+});
+
+describe('listNearbyCities', () => {
+  const origins = {
+    Madrid: { lat: 40.4165, lon: -3.7026 },
+    'the 180th meridian': { lat: -17, lon: -179.9 },
+    'the Arctic Circle': { lat: 68.5, lon: 31 },
+  };
+  for (const [name, origin] of Object.entries(origins)) {
+    test(`agrees with a scan of every city near ${name}`, async () => {
+      const listIds = (cities) => cities.map(({ id }) => id).sort();
+      const cities = await server.db('cities').select('id', 'lat', 'lon');
+      const expectedIds = listIds(
+        cities.filter((city) => calculateDistanceKm(origin, city) <= 200),
+      );
+
+      const nearbyCities = await listNearbyCities(server.db, { ...origin, radiusKm: 200 });
+
+      assert.notEqual(expectedIds.length, 0);
+      assert.deepEqual(listIds(nearbyCities), expectedIds);
+    });
+  }
+});
