@@ -4,8 +4,8 @@ paths:
       operationId: listCities
       summary: Suggests cities for typed text, which may be "city, region" or "city, country".
       description: >-
-        Exact matches come first, then cities in `timeZone`, then the largest. Saving the text
-        without a `cityId` resolves to the first item if that has `isExactMatch`.
+        Cities in `timeZone` come first, then exact matches, then the largest. Saving the text
+        without a `cityId` resolves to the first item that has `isExactMatch`.
       x-allows-new-account: true
       parameters:
         - name: query

@@ -27,6 +27,10 @@ function assertStorable(value, depth = 0) {
     const detail = 'Text must not contain NUL characters or lone surrogates';
     throw createProblem('VALIDATION_FAILED', { detail });
   }
+  // The validator coerces "1e400" to Infinity and then skips its range checks.
+  if (typeof value === 'number' && !Number.isFinite(value)) {
+    throw createProblem('VALIDATION_FAILED', { detail: 'Numbers must be finite' });
+  }
   if (typeof value !== 'object' || value === null) {
     return;
   }

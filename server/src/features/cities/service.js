@@ -77,7 +77,10 @@ async function searchCities(db, { text, timeZone }) {
 
 export async function suggestCities({ db }, { query, timeZone, locale }) {
   const rows = await searchCities(db, { text: query, timeZone });
+  // A player in Spain who has typed "bar" means Barcelona, not Bar in Montenegro.
+  const getZoneRank = (row) => (row.timeZone === timeZone ? 0 : 1);
   return rows
+    .toSorted((first, second) => getZoneRank(first) - getZoneRank(second))
     .slice(0, SUGGESTION_COUNT)
     .map((row) => ({ ...toCity(row, locale), isExactMatch: row.isExactMatch }));
 }
