@@ -29,9 +29,9 @@ async function getCredential(options) {
   return (await navigator.credentials.get({ publicKey })).toJSON();
 }
 
-async function runCeremony({ page, apiUrl, purpose }) {
+async function runCeremony({ page, apiUrl, purpose, recoveryCode }) {
   const api = createApiClient({ apiUrl });
-  const { challengeId, options } = await api.post('/auth/challenges', { purpose });
+  const { challengeId, options } = await api.post('/auth/challenges', { purpose, recoveryCode });
   const requestCredential = purpose === 'registration' ? createCredential : getCredential;
   const sessionRequest = {
     challengeId,
@@ -52,6 +52,25 @@ test('a replayed challenge is rejected', async ({ page, apiUrl }) => {
   await expect(createApiClient({ apiUrl }).post('/auth/session', sessionRequest)).rejects.toThrow(
     'INVALID_CHALLENGE',
   );
+});
+
+test('a signature for an earlier challenge is rejected', async ({ page, apiUrl }) => {
+  const api = createApiClient({ apiUrl });
+  await runCeremony({ page, apiUrl, purpose: 'registration' });
+  const { options } = await api.post('/auth/challenges', { purpose: 'authentication' });
+  const credential = await page.evaluate(getCredential, options);
+  const { challengeId } = await api.post('/auth/challenges', { purpose: 'authentication' });
+  await expect(api.post('/auth/session', { challengeId, credential })).rejects.toThrow(
+    'INVALID_CREDENTIAL',
+  );
+});
+
+test('a recovery code registers a passkey that signs in', async ({ page, apiUrl }) => {
+  const { user, token } = await runCeremony({ page, apiUrl, purpose: 'registration' });
+  const { recoveryCode } = await createApiClient({ apiUrl, token }).post('/me/recovery-code');
+  await runCeremony({ page, apiUrl, purpose: 'registration', recoveryCode });
+  const session = await runCeremony({ page, apiUrl, purpose: 'authentication' });
+  expect(session.user.id).toBe(user.id);
 });
 
 test('a test login is rejected', async ({ apiUrl }) => {

@@ -137,6 +137,7 @@ paths:
         earlier code.
       tags:
         - Me
+      x-allows-new-account: true
       responses:
         '201':
           description: The code. Only its hash is stored.

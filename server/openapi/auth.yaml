@@ -76,6 +76,7 @@ paths:
       operationId: createRecoveryCode
       summary: Issues a recovery code that registers one new passkey, replacing any earlier code.
       tags: [Me]
+      x-allows-new-account: true
       responses:
         '201':
           description: The code. Only its hash is stored.

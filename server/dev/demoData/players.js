@@ -1,7 +1,6 @@
 import { authenticateToken } from '../../src/features/auth/service.js';
 import { updateProfile } from '../../src/features/profile/service.js';
-import { addMilliseconds, DAY_MS } from '../../src/utils/dates.js';
-import { createFixedClock } from '../fixedClock.js';
+import { createPastContext } from '../pastContext.js';
 import { signInWithTestLogin } from '../testLogins.js';
 
 const ACCOUNT_AGE_DAYS = 400;
@@ -119,11 +118,6 @@ function buildProfile(index) {
     surface: pickItem(SURFACES),
     availability: pickItem(WEEKLY_SCHEDULES).map(([day, start, end]) => ({ day, start, end })),
   };
-}
-
-function createPastContext(context, dayCount) {
-  const instant = addMilliseconds(context.clock.now(), -dayCount * DAY_MS);
-  return { ...context, clock: createFixedClock(instant) };
 }
 
 async function seedPlayer(context, index) {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DAY_MS } from '../../src/utils/dates.js';
 import { listAllPages } from '../support/listAllPages.js';
+import { createTestMatch } from '../support/matchFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import {
   createTestAccount,
@@ -59,6 +60,18 @@ describe('GET /players', () => {
     await createPlayer('Bea');
 
     assert.equal((await listPlayers(viewer))[0].nextSharedTime, '2030-01-12T08:00:00.000Z');
+  });
+
+  test("keeps the next shared time clear of the caller's matches", async () => {
+    const creator = await createPlayer('Ana');
+    const opponent = await createPlayer('Bea');
+    await createTestMatch(server, {
+      creator,
+      opponent,
+      scheduledAt: new Date('2030-01-12T08:00Z'),
+    });
+
+    assert.equal((await listPlayers(creator))[0].nextSharedTime, '2030-01-12T10:00:00.000Z');
   });
 
   test('orders by distance, then by most recent activity', async () => {

@@ -1,6 +1,8 @@
 import { createProblem } from '../../problems/index.js';
+import { addMilliseconds } from '../../utils/dates.js';
 import { calculateDistanceKm } from '../../utils/geo.js';
-import { findSharedBlocks, listNextFreeTimes } from '../profile/availability.js';
+import { listBusyTimes } from '../matches/suggestionQueries.js';
+import { findSharedBlocks, listNextFreeTimes, MIN_MATCH_GAP_MS } from '../profile/availability.js';
 import { searchPlayersByName } from './nameSearch.js';
 import { toPlayerSummary } from './playerSummary.js';
 import { findVisibleUser, listNearbyPlayers } from './queries.js';
@@ -11,6 +13,18 @@ const LEVELS_WITH_ADJACENT = {
   pro: ['semi_pro', 'pro'],
 };
 const EMPTY_MULTIRANGE = '{}';
+
+/** What the viewer-dependent fields of a player are computed from. */
+async function loadViewerState({ db, clock }, viewer) {
+  const now = clock.now();
+  const busyTimes = await listBusyTimes(db, {
+    userId: viewer.id,
+    states: ['invited', 'accepted'],
+    since: addMilliseconds(now, -MIN_MATCH_GAP_MS),
+    now,
+  });
+  return { viewer, now, busyTimes };
+}
 
 function toPlayerListItem(player, { viewer, now, busyTimes }) {
   const hasDistance = viewer.cityId !== null && player.cityId !== null;
@@ -57,11 +71,13 @@ async function searchByFilters(db, { viewer, cursor, limit, ...filters }) {
 }
 
 /** `params` is `viewer`, the caller's users row, and the query of `GET /players`. */
-export async function listPlayers({ db, clock }, params) {
+export async function listPlayers(context, params) {
   const searchPlayers = params.name?.trim() ? searchByName : searchByFilters;
-  const { items, nextCursor } = await searchPlayers(db, params);
-  const perspective = { viewer: params.viewer, now: clock.now() };
-  return { items: items.map((player) => toPlayerListItem(player, perspective)), nextCursor };
+  const [{ items, nextCursor }, viewerState] = await Promise.all([
+    searchPlayers(context.db, params),
+    loadViewerState(context, params.viewer),
+  ]);
+  return { items: items.map((player) => toPlayerListItem(player, viewerState)), nextCursor };
 }
 
 export async function getVisibleUser({ db }, { userId, viewerId }) {
@@ -75,7 +91,7 @@ export async function getVisibleUser({ db }, { userId, viewerId }) {
 export async function getPlayer(context, { playerId, viewer }) {
   const player = await getVisibleUser(context, { userId: playerId, viewerId: viewer.id });
   return {
-    ...toPlayerListItem(player, { viewer, now: context.clock.now() }),
+    ...toPlayerListItem(player, await loadViewerState(context, viewer)),
     description: player.description,
     racquet: player.racquet,
     surface: player.surface,

@@ -7,8 +7,8 @@ const MATCH_MINUTES = 60;
 const DAY_MINUTES = 24 * 60;
 const START_STEP_MINUTES = 30;
 const MIN_NOTICE_MS = 2 * HOUR_MS;
-const MIN_MATCH_GAP_MS = 2 * HOUR_MS;
-export const FREE_TIME_SEARCH_DAYS = 35;
+export const MIN_MATCH_GAP_MS = 2 * HOUR_MS;
+const FREE_TIME_SEARCH_DAYS = 35;
 
 function parseMinutes(time) {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
