@@ -24,6 +24,14 @@ function emitNetworkState(networkState) {
   return act(async () => listener(networkState));
 }
 
+function emitUrl(url) {
+  return act(async () => {
+    Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url }));
+  });
+}
+
+beforeEach(() => Linking.addEventListener.mockClear());
+
 describe('account state', () => {
   test('shows Home to a signed-in player', async () => {
     await renderHome();
@@ -65,8 +73,7 @@ describe('links', () => {
 
   test('opens a URL that arrives while the app runs', async () => {
     await renderHome();
-    const [, handleUrlEvent] = Linking.addEventListener.mock.lastCall;
-    await act(async () => handleUrlEvent({ url: 'https://volea.test/settings' }));
+    await emitUrl('https://volea.test/settings');
     expect(await screen.findByRole('heading', { name: 'Settings' })).toBeVisible();
   });
 

@@ -20,7 +20,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// FlashList renders rows only after a native layout pass. FlatList takes the same props.
+// FlashList renders rows only after a native layout pass.
 jest.mock('@shopify/flash-list', () => require('./FakeFlashList'));
 
 configure({ asyncUtilTimeout: 5_000 });

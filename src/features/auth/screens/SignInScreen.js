@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Text } from '../../../components';
 import { ThemeProvider } from '../../../theme';
 import { useDisclosure } from '../../../utils';
+import { PendingInviteBanner } from '../../invites';
 import { AccountSheet } from '../components/AccountSheet';
 import { SignInLayout } from '../components/SignInLayout';
 import { useSignIn } from '../useSignIn';
@@ -39,6 +40,7 @@ export function SignInScreen() {
     <>
       <ThemeProvider appearance="dark">
         <SignInLayout>
+          <PendingInviteBanner />
           {errorMessage && (
             <Banner
               tone="error"

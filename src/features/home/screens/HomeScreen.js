@@ -1,7 +1,7 @@
 import { useGetHomeQuery } from '../../../api';
 import { QueryState, Screen, Skeleton } from '../../../components';
 import { HomeHeader } from '../components/HomeHeader';
-import { OrganizeButtons } from '../components/OrganizeButtons';
+import { MatchSections } from '../components/MatchSections';
 
 export function HomeScreen() {
   const homeQuery = useGetHomeQuery();
@@ -13,8 +13,12 @@ export function HomeScreen() {
       header={<HomeHeader rank={rank} unreadNotificationCount={unreadNotificationCount} />}
       onRefresh={homeQuery.refetch}
     >
-      <QueryState query={homeQuery} skeleton={<Skeleton shape="detail" />}>
-        {() => <OrganizeButtons />}
+      <QueryState query={homeQuery} skeleton={<Skeleton shape="detail" count={6} />}>
+        {(home) => (
+          <>
+            <MatchSections home={home} />
+          </>
+        )}
       </QueryState>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createFakeServices, createTestUser, renderWithProviders } from '../../../../test';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
@@ -20,7 +20,9 @@ function getSwitch(name) {
 }
 
 function setSwitch(name, isOn) {
-  return fireEventAsync(getSwitch(name), 'valueChange', isOn);
+  return act(async () => {
+    fireEvent(getSwitch(name), 'valueChange', isOn);
+  });
 }
 
 test('adds a category that is switched off to the muted ones', async () => {
