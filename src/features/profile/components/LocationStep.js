@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, FormField, Row, useField } from '../../../components';
+import { Chip, FormField, TileGrid, useField } from '../../../components';
 import { useCurrentUser } from '../../../hooks';
-import { createStyles } from '../../../theme';
 import { listRadiusOptions } from '../searchRadius';
 import { CityField } from './CityField';
 
 export function LocationStep({ form: { control } }) {
-  const styles = useStyles();
   const { t } = useTranslation('profile');
   const user = useCurrentUser();
   const { field: radiusField } = useField({ control, name: 'radiusKm' });
@@ -21,7 +19,7 @@ export function LocationStep({ form: { control } }) {
         hint={t('fields.cityHint')}
       />
       <FormField label={t('fields.radius')} hint={t('fields.radiusHint')}>
-        <Row role="radiogroup" aria-label={t('fields.radius')} isWrapping style={styles.radii}>
+        <TileGrid columnCount={4} role="radiogroup" aria-label={t('fields.radius')}>
           {listRadiusOptions(user.radiusKm).map(({ value, label }) => (
             <Chip
               key={value}
@@ -31,12 +29,8 @@ export function LocationStep({ form: { control } }) {
               onPress={() => radiusField.onChange(value)}
             />
           ))}
-        </Row>
+        </TileGrid>
       </FormField>
     </>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  radii: { rowGap: spacing.none },
-}));
