@@ -92,7 +92,13 @@ export function PagedList({
           { paddingBottom: spacing.md + bottomInset },
           contentContainerStyle,
         ]}
-        ListHeaderComponent={header ? <Column style={styles.block}>{header}</Column> : null}
+        ListHeaderComponent={
+          <Column>
+            {header}
+            {/* The empty View adds the column's gap only when `header` renders something. */}
+            <View />
+          </Column>
+        }
         ListEmptyComponent={placeholders[status]}
         ListFooterComponent={
           <Column style={isGrouped && styles.groupedFooter}>

@@ -31,7 +31,7 @@ export function useProfileForm() {
     }
     const { items } = await listCities({ query, timeZone: getDeviceTimeZone() }).unwrap();
     return (
-      items[0]?.isExactMatch ||
+      items.some((suggestion) => suggestion.isExactMatch) ||
       requestConfirmation({
         title: t('city.unknownTitle', { city: query }),
         message: t('city.unknownConsequence'),

@@ -1,9 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { useCurrentUser } from '../../../hooks';
 import { createStyles } from '../../../theme';
+import { OpenMatchesSection } from '../../matches';
 import { CityPrompt } from '../../profile';
-import { useTranslation } from 'react-i18next';
 import { NoPlayersState } from './NoPlayersState';
 import { PlayerFilterBar } from './PlayerFilterBar';
 import { PlayerList } from './PlayerList';
@@ -27,7 +28,11 @@ export function NearbyPlayers({ filters, onSearchByName }) {
   return (
     <>
       <PlayerFilterBar filters={filters} onSearchByName={onSearchByName} />
-      <PlayerList queryParams={filters.values} empty={<NoPlayersState filters={filters} />} />
+      <PlayerList
+        queryParams={filters.values}
+        header={<OpenMatchesSection />}
+        empty={<NoPlayersState filters={filters} />}
+      />
     </>
   );
 }

@@ -30,8 +30,8 @@ test("searches at the player's own level and radius by default", async () => {
 
   expect(getLastSearch(server)).toMatchObject({
     level: 'amateur',
-    km: '25',
-    includeAdjacentLevels: 'false',
+    km: 25,
+    includeAdjacentLevels: false,
   });
 });
 
@@ -62,7 +62,7 @@ test('keeps the radius when the distance filter narrows the search', async () =>
 
   await chooseDistance('10 km');
 
-  await waitFor(() => expect(getLastSearch(server).km).toBe('10'));
+  await waitFor(() => expect(getLastSearch(server).km).toBe(10));
   expect(server.getRequests('updateSettings')).toEqual([]);
 });
 

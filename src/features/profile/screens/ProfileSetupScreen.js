@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, CourtCover, Screen, Text } from '../../../components';
 import { useSubmit } from '../../../hooks';
 import { useHardwareBack } from '../../../utils';
+import { InviteCodeEntry } from '../../invites';
 import { SetupHeader } from '../components/SetupHeader';
 import { PROFILE_STEPS } from '../profileSteps';
 import { useProfileForm } from '../useProfileForm';
@@ -59,6 +60,7 @@ export function ProfileSetupScreen() {
         <Text color="onCover">{t(`steps.${step.name}.subtitle`)}</Text>
       </CourtCover>
       <step.Fields form={form} />
+      {stepIndex === 0 && <InviteCodeEntry />}
     </Screen>
   );
 }
