@@ -1568,7 +1568,10 @@ paths:
                 text:
                   type: string
                 selections:
-                  $ref: '#/components/schemas/MemberImportSelections'
+                  type: array
+                  maxItems: 5000
+                  items:
+                    $ref: '#/components/schemas/MemberImportSelection'
           multipart/form-data:
             schema:
               type: object
@@ -1580,7 +1583,10 @@ paths:
                   type: string
                   format: binary
                 selections:
-                  $ref: '#/components/schemas/MemberImportSelections'
+                  type: array
+                  maxItems: 5000
+                  items:
+                    $ref: '#/components/schemas/MemberImportSelection'
       responses:
         '200':
           description: The outcome
@@ -3636,25 +3642,23 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CourtOption'
-    MemberImportSelections:
-      type: array
-      description: The admin's choice for rows with candidates; a null userId invites
+    MemberImportSelection:
+      type: object
+      description: The admin's choice for a row with candidates; a null userId invites
         the row instead. With no selection, a member row keeps its candidate and
-        any other row is invited. JSON text in a multipart body.
-      maxItems: 5000
-      items:
-        type: object
-        additionalProperties: false
-        required:
-          - rowNumber
-          - userId
-        properties:
-          rowNumber:
-            type: integer
-          userId:
-            type: string
-            format: uuid
-            nullable: true
+        any other row is invited. A multipart body has the array of selections
+        as JSON text.
+      additionalProperties: false
+      required:
+        - rowNumber
+        - userId
+      properties:
+        rowNumber:
+          type: integer
+        userId:
+          type: string
+          format: uuid
+          nullable: true
     MemberImportRow:
       type: object
       required:

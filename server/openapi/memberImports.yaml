@@ -53,14 +53,20 @@ paths:
               required: [text, selections]
               properties:
                 text: { type: string }
-                selections: { $ref: '#/components/schemas/MemberImportSelections' }
+                selections:
+                  type: array
+                  maxItems: 5000
+                  items: { $ref: '#/components/schemas/MemberImportSelection' }
           multipart/form-data:
             schema:
               type: object
               required: [file, selections]
               properties:
                 file: { type: string, format: binary }
-                selections: { $ref: '#/components/schemas/MemberImportSelections' }
+                selections:
+                  type: array
+                  maxItems: 5000
+                  items: { $ref: '#/components/schemas/MemberImportSelection' }
       responses:
         '200':
           description: The outcome
@@ -69,20 +75,17 @@ paths:
               schema: { $ref: '#/components/schemas/MemberImportResult' }
 components:
   schemas:
-    MemberImportSelections:
-      type: array
+    MemberImportSelection:
+      type: object
       description: >-
-        The admin's choice for rows with candidates; a null userId invites the row instead. With no
-        selection, a member row keeps its candidate and any other row is invited. JSON text in a
-        multipart body.
-      maxItems: 5000
-      items:
-        type: object
-        additionalProperties: false
-        required: [rowNumber, userId]
-        properties:
-          rowNumber: { type: integer }
-          userId: { type: string, format: uuid, nullable: true }
+        The admin's choice for a row with candidates; a null userId invites the row instead. With no
+        selection, a member row keeps its candidate and any other row is invited. A multipart body
+        has the array of selections as JSON text.
+      additionalProperties: false
+      required: [rowNumber, userId]
+      properties:
+        rowNumber: { type: integer }
+        userId: { type: string, format: uuid, nullable: true }
     MemberImportRow:
       type: object
       required: [rowNumber, name, memberNumber, status, candidates]

@@ -27,3 +27,39 @@ export async function createTestClub(server, options = {}) {
   });
   return { ...club, admin: await addTestMember(server, { club, user: admin, isAdmin: true }) };
 }
+
+/** Returns the API's ClubInvitation. */
+export async function createTestInvitation(
+  server,
+  { club, name = 'Álvaro Muñoz Peña', memberNumber },
+) {
+  const response = await server
+    .requestAs(club.admin)
+    .post(`/clubs/${club.id}/invitations`)
+    .send({ name, memberNumber })
+    .expect(201);
+  return response.body;
+}
+
+/** Has a new player ask to join with the club's code. Returns `{ id, user }`. */
+export async function createTestJoinRequest(server, { club, displayName = 'Álvaro Muñoz' }) {
+  const user = await createTestUser(server, { displayName });
+  await server.requestAs(user).post(`/club-invites/${club.joinCode}/accept`).expect(200);
+  const { id } = await server.db('joinRequests').where({ userId: user.id }).first();
+  return { id, user };
+}
+
+/** Returns the items of `GET /clubs/:id/<path>`, requested by the club's admin. */
+export async function listClubItems(server, club, path, query = {}) {
+  const response = await server
+    .requestAs(club.admin)
+    .get(`/clubs/${club.id}/${path}`)
+    .query(query)
+    .expect(200);
+  return response.body.items;
+}
+
+export async function listNotificationTitles(server, user) {
+  const response = await server.requestAs(user).get('/notifications').expect(200);
+  return response.body.items.map((notification) => notification.title);
+}

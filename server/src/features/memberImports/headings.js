@@ -14,12 +14,12 @@ const AND = ' ?(y |and |i )?';
 
 /** The first pattern that matches a whole heading, as lower-case unaccented words, gives its kind. */
 const HEADING_PATTERNS = Object.entries({
-  fullName: `(${PERSON} )?(full ?name|display ?name|nombre ?completo|${NAME}${AND}${SURNAME}|${SURNAME}${AND}(${NAME}|${GIVEN_NAME}))${OF_PERSON}?`,
   name: `(${PERSON} ?)?${NAME}${OF_PERSON}?`,
   givenName: `(${PERSON} )?${GIVEN_NAME}`,
   middleName: 'middle ?names?|segundo nombre',
   surname: `(${PERSON} |primer |first |1(er| er|o)? )?${SURNAME}( ?1o?)?${OF_PERSON}?`,
   secondSurname: `(segundo|second|2(o|do|nd)?) ${SURNAME}|${SURNAME} ?2o?`,
+  fullName: `(${PERSON} )?(full ?name|display ?name|nombre ?completo|${NAME}${AND}${SURNAME}|${SURNAME}${AND}(${NAME}|${GIVEN_NAME}))${OF_PERSON}?`,
   memberNumber: `${PERSON} ?${NUMBER}|${NUMBER} ?(del? )?${PERSON}`,
   // The cells below these two decide whether they hold names, member numbers or neither.
   number: NUMBER,

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { addMembers } from '../../workflows/addMembers.js';
+import { removeMember } from '../../workflows/removeMember.js';
 import { getAdminParams } from '../clubs/adminParams.js';
 import { listMemberCandidates } from './candidates.js';
 import { exportMembers } from './memberExport.js';
@@ -22,6 +23,12 @@ export function createMembersRouter(context) {
 
   router.patch('/clubs/:id/members/:userId', async (request, response) => {
     response.json(await updateMember(context, { ...request.body, ...getAdminParams(request) }));
+  });
+
+  router.delete('/clubs/:id/members/:userId', async (request, response) => {
+    const { id: clubId, userId } = request.params;
+    await removeMember(context, { clubId, userId, actorId: request.user.id });
+    response.status(204).end();
   });
 
   router.get('/clubs/:id/member-candidates', async (request, response) => {
