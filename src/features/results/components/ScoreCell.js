@@ -24,9 +24,9 @@ export function ScoreCell({ entry, players, cell, superscript = null, isSmall = 
         isInvalid && isSelected && styles.selectedInvalidCell,
       ]}
     >
-      <Text variant={isSmall ? 'title' : 'headline'}>{value}</Text>
+      <Text aria-hidden variant={isSmall ? 'title' : 'headline'}>{value}</Text>
       {superscript !== null && (
-        <Text variant="small" color="textMuted" style={styles.superscript}>
+        <Text aria-hidden variant="small" color="textMuted" style={styles.superscript}>
           {superscript}
         </Text>
       )}
