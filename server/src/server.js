@@ -3,7 +3,7 @@ import http from 'node:http';
 import { createApp } from './app.js';
 import { createDatabase } from './database/createDatabase.js';
 import { features } from './features/index.js';
-import { startWorker } from './jobs/worker.js';
+import { runWorker } from './jobs/worker.js';
 import { createRealtime } from './realtime/createRealtime.js';
 import { StartupError } from './startupError.js';
 
@@ -55,12 +55,14 @@ export async function runServer(server) {
   const { config, logger } = server.context;
   const shutdownSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   const port = await server.listen();
-  const worker = await startWorker(server.context);
+  const workerController = new AbortController();
+  const workerExit = runWorker(server.context, workerController.signal);
   logger.info({ host: config.host, port }, 'Server listening');
 
   const [signal] = await shutdownSignal;
   logger.info({ signal }, 'Shutting down');
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
-  await worker.stop();
+  workerController.abort();
+  await workerExit;
   await server.close();
 }

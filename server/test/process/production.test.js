@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { afterEach, beforeEach, test } from 'node:test';
 import supertest from 'supertest';
 import { getDatabaseName, runWithMaintenanceClient } from '../../dev/databases.js';
+import { connectClient } from '../../src/database/connectClient.js';
 import { enqueueJob } from '../../src/jobs/enqueueJob.js';
 import { getUserRoom } from '../../src/realtime/rooms.js';
 import { startServerProcess } from '../support/serverProcess.js';
@@ -51,6 +52,29 @@ async function waitForEventAcrossProcesses() {
   });
 }
 
+function waitForBlockedQuery() {
+  const datname = getDatabaseName(server.context.config.databaseUrl);
+  return waitUntil(() =>
+    server.db('pgStatActivity').where({ datname, waitEventType: 'Lock' }).first(),
+  );
+}
+
+/** Starts a job that deletes one row, and returns the connection whose lock blocks it. */
+async function startBlockedJob() {
+  await server.db('rateLimits').insert({ key: 'expired', expire: 0 });
+  const lockHolder = await connectClient(server.context.config.databaseUrl);
+  await lockHolder.query('BEGIN; LOCK TABLE rate_limits');
+  await enqueueJob(server.context, 'deleteExpiredRateLimits', {}, { jobKey: 'blocked' });
+  await waitForBlockedQuery();
+  return lockHolder;
+}
+
+function waitForBlockedJobToComplete() {
+  return waitUntil(
+    async () => !(await server.db('graphileWorker.jobs').where({ key: 'blocked' }).first()),
+  );
+}
+
 test('rejects a test login', async () => {
   const request = supertest(production.url);
   const challenge = await request.post('/auth/challenges').send({ purpose: 'registration' });
@@ -80,6 +104,25 @@ test('resumes jobs and socket events after each of several database outages', as
   }
 });
 
+test('completes a job that a database outage interrupted', async () => {
+  const lockHolder = await startBlockedJob();
+  lockHolder.on('error', () => lockHolder.end());
+
+  await runWithDatabaseDown(requestHealth);
+
+  assert.ok(await waitForBlockedJobToComplete());
+});
+
+test('completes, after a restart, a job that SIGKILL interrupted', async () => {
+  const lockHolder = await startBlockedJob();
+  await production.stop('SIGKILL');
+  await lockHolder.end();
+
+  production = await startServerProcess(server.context.config);
+
+  assert.ok(await waitForBlockedJobToComplete());
+});
+
 test('finishes an open request on SIGTERM and exits with code 0', async () => {
   const user = await createTestUser(server);
   const socket = await server.connectSocket(user, production);
@@ -90,13 +133,7 @@ test('finishes an open request on SIGTERM and exits with code 0', async () => {
     .auth(user.token, { type: 'bearer' })
     .send({ radiusKm: 50 })
     .then(({ status }) => status);
-  await waitUntil(() =>
-    server
-      .db('pgStatActivity')
-      .whereRaw('datname = current_database()')
-      .where({ waitEventType: 'Lock' })
-      .first(),
-  );
+  await waitForBlockedQuery();
 
   const exitCode = production.stop('SIGTERM');
   await once(socket, 'disconnect');
