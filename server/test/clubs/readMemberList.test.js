@@ -36,6 +36,10 @@ test('reads pasted names with stray spaces', async () => {
   assert.deepEqual(await readPeople({ text }), removeNumbers(SAMPLE_PEOPLE));
 });
 
+test('reads a curly apostrophe as a straight one', async () => {
+  assert.deepEqual(await readPeople({ text: 'Seán O’Connor' }), [["Seán O'Connor", null]]);
+});
+
 test('reads UTF-16 text', async () => {
   const buffer = Buffer.from(`\uFEFF${readMemberListFile('members-clean.csv')}`, 'utf16le');
   assert.deepEqual(await readPeople({ buffer }), SAMPLE_PEOPLE);
@@ -64,6 +68,7 @@ for (const [format, text] of Object.entries({
 for (const [format, text] of Object.entries({
   '"Surname, Name" lines': 'Gil Paz, Ana\nRey, Tomás',
   'list markers': 'Lista de socios:\n1. Ana Gil Paz\n- Tomás Rey',
+  'separator lines': '-----\nAna Gil Paz\nTomás Rey\n-----',
   'a row counter column': 'Nº,Nombre\n1,Ana Gil Paz\n2,Tomás Rey',
   'a phone column and no header': 'Ana Gil Paz;600111222\nTomás Rey;600333444',
   'a yes/no membership column': 'Nombre,Socio\nAna Gil Paz,Sí\nTomás Rey,Sí',
@@ -124,6 +129,7 @@ for (const [description, source, code] of [
   ['an empty file', { buffer: Buffer.alloc(0) }, 'MEMBER_LIST_EMPTY'],
   ['5,001 rows', { text: 'Ana Gil\n'.repeat(5001) }, 'MEMBER_LIST_TOO_MANY_ROWS'],
   ['two text columns with no header', { text: 'Ana\tGil\nEva\tPaz' }, 'MEMBER_LIST_NO_NAME_COLUMN'],
+  ['only a number column', { text: 'Member No.\n12\n47' }, 'MEMBER_LIST_NO_NAME_COLUMN'],
   ['two name columns', { text: 'Name,Nombre\nAna Gil,Eva Paz' }, 'MEMBER_LIST_REPEATED_COLUMN'],
   ['an unclosed quote', { text: 'Name\n"Ana Gil\nEva Paz' }, 'MEMBER_LIST_UNCLOSED_QUOTE'],
   [

@@ -120,7 +120,8 @@ export function splitTable(rows) {
 
 /** @returns {{ nameColumns: number[], numberColumn: number | null }} Column indexes. */
 export function mapColumns({ headings, memberRows }) {
-  if (memberRows.every(({ cells }) => cells.length === 1)) {
+  const hasOneColumn = memberRows.every(({ cells }) => cells.length === 1);
+  if (hasOneColumn && !getHeadingKind(memberRows[0].cells[0])) {
     return { nameColumns: [0], numberColumn: null };
   }
   const mapping = headings
