@@ -72,3 +72,36 @@ export async function fetchSlot(server, { court, user, time = '10:00', day }) {
   const slots = await fetchCourtSlots(server, { court, user, day });
   return slots.find(({ start }) => start === getMadridInstant(time, day).toISOString());
 }
+
+/** Like `createTestClubWithCourt`, with a `booking` of the member tomorrow at 10:00. */
+export async function createTestClubWithBooking(server, { isMadeWithMatch } = {}) {
+  const { court, member, ...rest } = await createTestClubWithCourt(server);
+  const booking = await createTestBooking(server, { court, user: member, isMadeWithMatch });
+  return { ...rest, court, member, booking };
+}
+
+export function requestCancellation(server, { booking, user, reason }) {
+  return server
+    .requestAs(user)
+    .post(`/bookings/${booking.id}/cancel`)
+    .send(reason && { reason });
+}
+
+export async function fetchBookings(server, { user, tab }) {
+  const { body } = await server.requestAs(user).get('/bookings').query({ tab }).expect(200);
+  return body.items;
+}
+
+/** By default closes `court` tomorrow from 10:00 to 12:00 for "Lessons". */
+export function requestClosure(server, { court, user, isPreview, ...fields }) {
+  return server
+    .requestAs(user)
+    .post(`/clubs/${court.clubId}/closures${isPreview ? '/preview' : ''}`)
+    .send({
+      courtIds: [court.id],
+      label: 'Lessons',
+      start: getMadridInstant('10:00'),
+      end: getMadridInstant('12:00'),
+      ...fields,
+    });
+}

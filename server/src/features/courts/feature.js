@@ -1,1 +1,3 @@
-export const courtsFeature = {};
+import { createCourtsRouter } from './routes.js';
+
+export const courtsFeature = { createRouter: createCourtsRouter };
