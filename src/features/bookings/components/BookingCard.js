@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Column, CourtCover, Icon, Row, Tag, Text } from '../../../components';
+import { createStyles } from '../../../theme';
+import {
+  formatDate,
+  formatRelativeTime,
+  formatTimeRange,
+  formatZoneLabel,
+  joinDetails,
+} from '../../../utils';
+import { formatCancellationTerms } from '../bookingText';
+import { useCancelBooking } from '../useCancelBooking';
+
+function getMatchLabelKey({ matchId, opponentName }) {
+  if (!matchId) {
+    return 'card.findOpponent';
+  }
+  return opponentName ? 'card.viewMatchWithOpponent' : 'card.viewMatch';
+}
+
+/** An upcoming booking of the player. `onOpenMatch(booking)` opens its match or organizes one. */
+export function BookingCard({ booking, onOpenMatch, onCancelled }) {
+  const styles = useStyles();
+  const { t } = useTranslation('bookings');
+  const { confirmCancellation, isPending } = useCancelBooking(booking, { onCancelled });
+  const { start, end, timeZone } = booking;
+  const hasStarted = Date.parse(start) <= Date.now();
+
+  return (
+    <Card hasPadding={false}>
+      <CourtCover surface={booking.surface} hasBall style={styles.cover}>
+        <Row>
+          <Tag
+            tone="cover"
+            label={joinDetails(
+              formatDate(start, { timeZone }),
+              hasStarted ? t('card.inProgress') : formatRelativeTime(start),
+            )}
+          />
+        </Row>
+        <Text variant="display" color="onCover">
+          {formatTimeRange(start, end, { timeZone })}
+        </Text>
+        <Text color="onCover">
+          {joinDetails(booking.clubName, booking.courtName, formatZoneLabel(start, { timeZone }))}
+        </Text>
+      </CourtCover>
+      <Column style={styles.body}>
+        <Row>
+          <Icon name="clock-outline" size={16} color="textMuted" />
+          <Text variant="caption" color="textMuted" isFlexible>
+            {formatCancellationTerms(booking)}
+          </Text>
+        </Row>
+        <Row>
+          {booking.canCancel && (
+            <Button
+              variant="secondary"
+              size="medium"
+              label={t('common:actions.cancel')}
+              isPending={isPending}
+              onPress={confirmCancellation}
+            />
+          )}
+          <Button
+            isFlexible
+            variant={booking.matchId ? 'secondary' : 'primary'}
+            size="medium"
+            icon="tennis"
+            label={t(getMatchLabelKey(booking), { name: booking.opponentName })}
+            onPress={() => onOpenMatch(booking)}
+          />
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  cover: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  body: { padding: spacing.card },
+}));

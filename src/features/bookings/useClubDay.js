@@ -1,0 +1,12 @@
+import { useState } from 'react';
+
+import { useGetClubQuery } from '../../api';
+import { getDayKey } from '../../utils';
+
+/** Holds the selected `day` of a club's calendar. It starts as `today` in the club's time zone. */
+export function useClubDay(clubId) {
+  const { data: club } = useGetClubQuery({ id: clubId });
+  const [selectedDay, selectDay] = useState(null);
+  const today = getDayKey(Date.now(), { timeZone: club?.timeZone });
+  return { club, today, day: selectedDay ?? today, selectDay };
+}

@@ -1,0 +1,2 @@
+export { TodayOnCourtSection } from './components/TodayOnCourtSection';
+export { useCourtSummary } from './useCourtSummary';
