@@ -139,9 +139,13 @@ test('listCourtOptions lists each free time once, on the first free court', asyn
 
 test('listCourtOptions lists only own bookings for a member at the limit', async () => {
   const { court, member, booking } = await createTestClubWithBooking(server);
-  await createTestBooking(server, { court, user: member, start: getMadridInstant('20:00') });
+  const start = getMadridInstant('20:00');
+  const laterBooking = await createTestBooking(server, { court, user: member, start });
 
-  assert.deepEqual(await listMorningOptions(member), { bookings: [booking], freeSlots: [] });
+  assert.deepEqual(await listMorningOptions(member), {
+    bookings: [booking, laterBooking],
+    freeSlots: [],
+  });
 });
 
 test('listCourtOptions leaves out a booking that serves a match', async () => {

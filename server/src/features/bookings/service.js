@@ -140,7 +140,7 @@ export async function releaseMatchBooking(
   return isReleasable;
 }
 
-/** Lists where `userId` can play from `from` to `to`: own bookings with no match, and free slots. */
+/** Lists the user's future bookings that have no match, and the free slots from `from` to `to`. */
 export async function listCourtOptions(context, { userId, from, to }) {
   const now = context.clock.now();
   const futureBookings = await listFutureBookings(context.db, { userId, now });
@@ -153,7 +153,7 @@ export async function listCourtOptions(context, { userId, from, to }) {
   }
   return {
     bookings: futureBookings
-      .filter((row) => !row.matchId && row.end > from && row.start <= to)
+      .filter((row) => !row.matchId)
       .map((row) => toBooking(row, { viewerId: userId, now })),
     freeSlots: freeSlots.sort((first, second) => first.start - second.start),
   };

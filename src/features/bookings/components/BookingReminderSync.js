@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { getPagedItems } from '../../../api';
 import { useCurrentUser } from '../../../hooks';
@@ -9,31 +10,25 @@ import { markNotificationDisplayed } from '../../notifications';
 import { useListBookingsInfiniteQuery } from '../api';
 import { formatSlotPeriod } from '../bookingText';
 
-const REMINDER_ID_PREFIX = 'booking-reminder:';
-
-function getReminderId(booking) {
-  return `${REMINDER_ID_PREFIX}${booking.id}`;
-}
-
-async function syncReminders({ bookings, localNotifications, t }) {
-  const expectedIds = bookings.map(getReminderId);
+// A reminder's id is its booking's id, here and on the server. The app schedules nothing else.
+async function syncReminders({ bookings, localNotifications, dispatch, t }) {
   for (const id of await localNotifications.listScheduledIds()) {
-    if (id.startsWith(REMINDER_ID_PREFIX) && !expectedIds.includes(id)) {
+    if (!bookings.some((booking) => booking.id === id)) {
       await localNotifications.cancel(id);
     }
   }
 
   for (const booking of bookings.filter(({ remindAt }) => Date.parse(remindAt) > Date.now())) {
     await localNotifications.schedule({
-      id: getReminderId(booking),
+      id: booking.id,
       title: t('reminder.title'),
       body: joinDetails(formatSlotPeriod(booking), booking.clubName, booking.courtName),
       channelName: t('notifications:channelName'),
       data: { link: '/bookings' },
       triggerAt: booking.remindAt,
     });
-    // The server's reminder has the booking's id. It still displays when scheduling fails.
-    await markNotificationDisplayed(booking.id);
+    // Suppress the server's reminder only once the local one is scheduled.
+    dispatch(markNotificationDisplayed(booking.id));
   }
 }
 
@@ -41,6 +36,7 @@ async function syncReminders({ bookings, localNotifications, t }) {
 export function BookingReminderSync() {
   const { t } = useTranslation('bookings');
   const { localNotifications, crashReporter } = useServices();
+  const dispatch = useDispatch();
   const isMuted = useCurrentUser().mutedNotificationCategories.includes('bookingReminder');
   const { data, fulfilledTimeStamp } = useListBookingsInfiniteQuery({ tab: 'upcoming' });
 
@@ -48,9 +44,11 @@ export function BookingReminderSync() {
   useEffect(() => {
     if (data) {
       const bookings = isMuted ? [] : getPagedItems(data);
-      syncReminders({ bookings, localNotifications, t }).catch(crashReporter.captureError);
+      syncReminders({ bookings, localNotifications, dispatch, t }).catch(
+        crashReporter.captureError,
+      );
     }
-  }, [data, fulfilledTimeStamp, isMuted, localNotifications, crashReporter, t]);
+  }, [data, fulfilledTimeStamp, isMuted, localNotifications, crashReporter, dispatch, t]);
 
   return null;
 }
