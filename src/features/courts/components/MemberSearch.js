@@ -15,7 +15,7 @@ import { useListMembersInfiniteQuery } from '../../members';
 export function MemberSearch({ clubId, onSelectMember }) {
   const { t } = useTranslation('courts');
   const [name, setName] = useState('');
-  const membersQuery = useListMembersInfiniteQuery({ id: clubId, name });
+  const membersQuery = useListMembersInfiniteQuery({ clubId, name });
 
   return (
     <>
