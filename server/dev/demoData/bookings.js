@@ -110,22 +110,19 @@ async function seedClosures(context, { clubId, userId, courts }) {
   }
 }
 
-export async function seedBookings(context, { player, opponent, admin }) {
-  const memberships = await context.db('memberships').orderBy('addedAt');
-  const adminIdByClubId = new Map(
-    memberships.filter((row) => row.isAdmin).map((row) => [row.clubId, row.userId]),
-  );
-  const { clubId } = memberships.find((row) => row.isAdmin && row.userId === admin.id);
-  adminIdByClubId.delete(clubId);
-  for (const [otherClubId, userId] of adminIdByClubId) {
-    await seedCourts(context, { clubId: otherClubId, userId, courtCount: 3 });
+/** Returns the first club's `courts` and the demo player's upcoming `playerBooking`. */
+export async function seedBookings(context, { player, opponent, admin, clubs }) {
+  const [{ id: clubId }, ...otherClubs] = clubs;
+  for (const club of otherClubs) {
+    await seedCourts(context, { clubId: club.id, userId: club.admin.id, courtCount: 3 });
   }
 
   const courts = await seedCourts(context, { clubId, userId: admin.id, courtCount: COURTS.length });
-  const memberIds = memberships
-    .filter((row) => row.clubId === clubId)
-    .map((row) => row.userId)
-    .filter((userId) => ![player.id, opponent.id, admin.id].includes(userId));
+  const memberships = await context
+    .db('memberships')
+    .where({ clubId })
+    .whereNotIn('userId', [player.id, opponent.id, admin.id]);
+  const memberIds = memberships.map(({ userId }) => userId);
   await seedClosures(context, { clubId, userId: admin.id, courts });
   await seedMemberBookings(context, { courts, memberIds });
   return { courts, playerBooking: await seedPlayerBookings(context, { courts, player, admin }) };

@@ -1,19 +1,30 @@
 import { DateTime, Duration } from 'luxon';
 
-import { MINUTE_MS } from '../../utils/dates.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS, toUtcDate } from '../../utils/dates.js';
+import { memoize } from '../../utils/memoize.js';
+import { toWallClockMs } from '../../utils/wallClock.js';
+
+// A day view converts two times for each court, which uncached costs more than its query.
+const parseWallClockTime = memoize((key) => {
+  const [dateTime, zone] = key.split(' ');
+  return DateTime.fromISO(dateTime, { zone }).toMillis();
+});
 
 /** Returns the date ('YYYY-MM-DD') on which `instant` falls in `timeZone`. */
 export function getLocalDay(instant, timeZone) {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toISODate();
+  return toUtcDate(new Date(toWallClockMs(instant.getTime(), timeZone)));
 }
 
 export function addDays(day, dayCount) {
-  return DateTime.fromISO(day, { zone: 'utc' }).plus({ days: dayCount }).toISODate();
+  return toUtcDate(addMilliseconds(day, dayCount * DAY_MS));
 }
 
-/** Converts a wall-clock `time` ('HH:MM', up to '24:00') on `day` in `timeZone` to a Date. */
+/**
+ * Converts a wall-clock `time` ('HH:MM', up to '24:00') on `day` in `timeZone` to a Date. A time
+ * that daylight saving skips moves forward.
+ */
 export function convertToInstant(day, time, timeZone) {
-  return DateTime.fromISO(`${day}T${time}`, { zone: timeZone }).toJSDate();
+  return new Date(parseWallClockTime(`${day}T${time} ${timeZone}`));
 }
 
 export function getDayPeriod(day, timeZone) {
