@@ -6,7 +6,10 @@ import {
   getClubDay,
   getTomorrowAt,
 } from '../../../test/fixtures/bookings';
+import { initializeI18n } from '../../i18n';
 import { buildSlotSections } from './slotTiles';
+
+beforeAll(() => initializeI18n({}));
 
 function listTiles(daySlots, court) {
   return buildSlotSections(daySlots, court)
