@@ -287,6 +287,7 @@ paths:
         - Bookings
         - Matches
       requestBody:
+        required: false
         content:
           application/json:
             schema:

@@ -100,6 +100,7 @@ paths:
       description: 409 `CANCELLATION_CLOSED`. 422 `CANCELLATION_REASON_REQUIRED`.
       tags: [Bookings, Matches]
       requestBody:
+        required: false
         content:
           application/json:
             schema:
