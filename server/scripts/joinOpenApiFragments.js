@@ -15,6 +15,11 @@ function addUniqueEntry(target, { key, value, location }) {
   target[key] = value;
 }
 
+// Clients send `+ , : ' ( )` unescaped in a query value, which the validator refuses by default.
+function allowReservedCharacters(parameter) {
+  return parameter.in === 'query' ? { ...parameter, allowReserved: true } : parameter;
+}
+
 function addPaths(document, paths, fileName) {
   for (const [path, { parameters = [], ...operations }] of Object.entries(paths)) {
     document.paths[path] ??= {};
@@ -23,7 +28,7 @@ function addPaths(document, paths, fileName) {
       const allParameters = [...parameters, ...(operation.parameters ?? [])];
       const value = {
         ...operation,
-        ...(allParameters.length > 0 && { parameters: allParameters }),
+        ...(allParameters.length > 0 && { parameters: allParameters.map(allowReservedCharacters) }),
         responses: { ...operation.responses, default: { $ref: '#/components/responses/Problem' } },
       };
       addUniqueEntry(document.paths[path], { key: method, value, location: `${fileName} ${path}` });

@@ -72,7 +72,12 @@ export function createRequestValidator({ config }) {
       'time-zone': { type: 'string', validate: isTimeZone },
     },
     fileUploader: {
-      limits: { files: 1, fileSize: MAX_LARGE_BODY_BYTES, fields: 10, fieldSize: MAX_BODY_BYTES },
+      limits: {
+        files: 1,
+        fileSize: MAX_LARGE_BODY_BYTES,
+        fields: 10,
+        fieldSize: MAX_LARGE_BODY_BYTES,
+      },
     },
   });
   return [validateOperation, convertMultipartError, rejectUnstorableInput];

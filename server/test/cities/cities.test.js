@@ -58,6 +58,12 @@ describe('GET /cities', () => {
     assert.deepEqual(await listSuggestions({ query: 'Getafe, zona sur' }), ['Getafe, Spain']);
   });
 
+  test('accepts reserved characters that the client did not escape', async () => {
+    const [firstCity] = await listSuggestions("query=L'Aquila,+Italia&timeZone=Europe/Rome");
+
+    assert.match(firstCity, /Aquila, Italy/);
+  });
+
   test('returns at most 8 suggestions', async () => {
     assert.equal((await listSuggestions({ query: 's' })).length, 8);
   });

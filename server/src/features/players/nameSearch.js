@@ -15,7 +15,8 @@ const WORD_SAMPLE_SIZE = 300;
 const DISTANT_KM = 100_000;
 // A radius that holds no city.
 const NO_ORIGIN = { lat: 0, lon: 0, radiusKm: 0 };
-const FIRST_SORT_KEY = [-1, '', '00000000-0000-0000-0000-000000000000'];
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+const FIRST_SORT_KEY = [-1, '', NIL_UUID];
 
 function splitNameWords(name) {
   return normalizeSearchText(name).match(WORD_PATTERN) ?? [];
@@ -63,9 +64,13 @@ const WORD_MATCH_CONDITION = `${buildPrefixCondition('w.word', ':prefix')}
   AND ' ' || w.search_name LIKE ALL (:wordPatterns)
   AND w.user_id <> :viewerId AND ${buildNotBlockedCondition('w.user_id', ':viewerId')}`;
 
-const buildAfterCursorCondition = (distanceSql) => `${distanceSql} >= CAST(:afterKm AS float8)
-  AND (w.word, w.user_id) >
-    (CASE WHEN ${distanceSql} = CAST(:afterKm AS float8) THEN :afterWord ELSE '' END, :afterId)`;
+// The index scan starts at the row comparison's bound, so that is never below the prefix.
+function buildAfterCursorCondition(distanceSql) {
+  const isAtCursorDistance = `${distanceSql} = CAST(:afterKm AS float8)`;
+  return `${distanceSql} >= CAST(:afterKm AS float8) AND (w.word, w.user_id) > (
+    CASE WHEN ${isAtCursorDistance} THEN :afterWord ELSE :prefix END,
+    CASE WHEN ${isAtCursorDistance} THEN :afterId ELSE uuid '${NIL_UUID}' END)`;
+}
 
 const NAME_SEARCH_SQL = `
   WITH nearby_cities AS (${NEARBY_CITIES_SQL}),
