@@ -1,0 +1,64 @@
+export async function up(knex) {
+  await knex.raw(`
+    CREATE EXTENSION IF NOT EXISTS unaccent;
+
+    CREATE TABLE events (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      club_id uuid NOT NULL REFERENCES clubs,
+      kind text NOT NULL CHECK (kind IN ('tournament', 'clinic', 'event')),
+      title text NOT NULL,
+      description text NOT NULL DEFAULT '',
+      search_text text NOT NULL,
+      starts_at timestamptz NOT NULL,
+      ends_at timestamptz CHECK (ends_at > starts_at),
+      -- ends_at, or the club-local midnight after starts_at when ends_at is null.
+      listed_until timestamptz NOT NULL,
+      has_own_location boolean NOT NULL DEFAULT false,
+      lat double precision NOT NULL,
+      lon double precision NOT NULL,
+      own_address text NOT NULL DEFAULT '',
+      signup_url text,
+      is_cancelled boolean NOT NULL DEFAULT false,
+      idempotency_key text,
+      created_at timestamptz NOT NULL,
+      UNIQUE (club_id, idempotency_key)
+    );
+    CREATE INDEX events_nearby_index ON events USING gist (listed_until, lat, lon);
+    CREATE INDEX events_club_start_index ON events (club_id, starts_at, id);
+    CREATE INDEX events_club_listed_index ON events (club_id, listed_until);
+    CREATE INDEX clubs_map_index ON clubs (lat, lon);
+
+    -- Events copy their club's coordinates so that one index serves the radius search.
+    CREATE FUNCTION copy_club_location_to_events() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      UPDATE events SET lat = NEW.lat, lon = NEW.lon
+      WHERE club_id = NEW.id AND NOT has_own_location;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER clubs_location_trigger AFTER UPDATE OF lat, lon ON clubs
+      FOR EACH ROW EXECUTE FUNCTION copy_club_location_to_events();
+
+    CREATE TABLE event_saves (
+      event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+      user_id uuid NOT NULL REFERENCES users,
+      -- The starts_at value that the last reminder announced.
+      reminded_starts_at timestamptz,
+      PRIMARY KEY (event_id, user_id)
+    );
+    CREATE INDEX event_saves_user_index ON event_saves (user_id, event_id);
+
+    -- The local date of each player's latest notification about new nearby events.
+    CREATE TABLE event_digests (
+      user_id uuid PRIMARY KEY REFERENCES users,
+      sent_on date NOT NULL
+    );
+  `);
+}
+
+export async function down(knex) {
+  await knex.raw(`
+    DROP FUNCTION copy_club_location_to_events CASCADE;
+    DROP INDEX clubs_map_index;
+    DROP TABLE event_digests, event_saves, events;
+  `);
+}

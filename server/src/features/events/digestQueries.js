@@ -1,0 +1,64 @@
+import { queryRows } from '../../database/query.js';
+import { buildRadiusBindings, buildWithinRadiusCondition } from '../../utils/geo.js';
+import { buildViewerBindings, SUMMARY_COLUMNS_SQL } from './eventSql.js';
+
+export function listCitiesWithPlayers(db, { lat, lon, radiusKm }) {
+  return queryRows(
+    db,
+    `SELECT city.id, city.lat, city.lon, city.time_zone
+     FROM cities city
+     WHERE ${buildWithinRadiusCondition('city')}
+       AND EXISTS (SELECT FROM users u WHERE u.city_id = city.id AND u.status = 'active')`,
+    buildRadiusBindings({ lat, lon, radiusKm }),
+  );
+}
+
+export function listEventsCreatedBetween(db, { lat, lon, radiusKm, start, end, now }) {
+  return queryRows(
+    db,
+    `SELECT ${SUMMARY_COLUMNS_SQL}
+     FROM events e JOIN clubs c ON c.id = e.club_id
+     WHERE e.created_at >= :start AND e.created_at < :end
+       AND e.listed_until > :now AND NOT e.is_cancelled AND ${buildWithinRadiusCondition('e')}
+     ORDER BY e.starts_at, e.id`,
+    {
+      start,
+      end,
+      now,
+      ...buildViewerBindings({ lat, lon }),
+      ...buildRadiusBindings({ lat, lon, radiusKm }),
+    },
+  );
+}
+
+/** Returns `{ radiusKm, userIds }` rows: the city's players by radius, `batchSize` to a row. */
+export function listRecipientBatches(db, { cityId, batchSize }) {
+  return queryRows(
+    db,
+    `SELECT radius_km, json_agg(id ORDER BY id) AS user_ids
+     FROM (
+       SELECT id, radius_km, row_number() OVER (PARTITION BY radius_km ORDER BY id) - 1 AS row_index
+       FROM users WHERE city_id = :cityId AND status = 'active'
+     ) recipients
+     GROUP BY radius_km, row_index / :batchSize`,
+    { cityId, batchSize },
+  );
+}
+
+/** Records `sentOn` for those of `userIds` who have had no digest on it, and returns their ids. */
+export async function claimDigests(db, { userIds, sentOn }) {
+  const digests = await queryRows(
+    db,
+    `INSERT INTO event_digests (user_id, sent_on)
+     SELECT unnest(CAST(:userIds AS uuid[])), CAST(:sentOn AS date)
+     ON CONFLICT (user_id) DO UPDATE SET sent_on = excluded.sent_on
+       WHERE event_digests.sent_on < excluded.sent_on
+     RETURNING user_id`,
+    { userIds, sentOn },
+  );
+  return digests.map((digest) => digest.userId);
+}
+
+export async function deleteDigestOfUser(db, { userId }) {
+  await db('eventDigests').where({ userId }).delete();
+}

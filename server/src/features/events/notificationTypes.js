@@ -1,0 +1,93 @@
+import { IANAZone } from 'luxon';
+import { formatDateTime } from '../../utils/dates.js';
+import { getEventPath } from './eventResponses.js';
+
+const EVENT_LIST_PATH = '/find?segment=events';
+
+const MESSAGES = {
+  en: {
+    nearby: {
+      tournament: 'New tournament near you',
+      clinic: 'New clinic near you',
+      event: 'New event near you',
+    },
+    changed: { time: 'New time', location: 'New location', details: 'Updated' },
+    reminder: 'Tomorrow',
+    cancelled: 'Cancelled',
+    removed: 'An event you saved is no longer available',
+    localTime: 'local time',
+    formatNearbyCount: (count) => `${count} new events near you`,
+    formatFirstAndOthers: (title, otherCount) => `${title} and ${otherCount} more`,
+  },
+  es: {
+    nearby: {
+      tournament: 'Nuevo torneo cerca de ti',
+      clinic: 'Nuevo clínic cerca de ti',
+      event: 'Nuevo evento cerca de ti',
+    },
+    changed: { time: 'Nuevo horario', location: 'Nueva ubicación', details: 'Actualizado' },
+    reminder: 'Mañana',
+    cancelled: 'Cancelado',
+    removed: 'Un evento que guardaste ya no está disponible',
+    localTime: 'hora local',
+    formatNearbyCount: (count) => `${count} eventos nuevos cerca de ti`,
+    formatFirstAndOthers: (title, otherCount) => `${title} y ${otherCount} más`,
+  },
+};
+
+export function buildNotificationData({ id, kind, title, startsAt, timeZone, clubName }) {
+  return { eventId: id, kind, title, startsAt, timeZone, clubName };
+}
+
+/** The start is in the club's zone, labelled when the recipient's `timeZone` has another offset. */
+function formatStartAndClub({ data, locale, timeZone }) {
+  const startsAt = new Date(data.startsAt);
+  const getOffset = (zone) => IANAZone.create(zone).offset(startsAt.getTime());
+  const isSameOffset = getOffset(timeZone) === getOffset(data.timeZone);
+  const start = formatDateTime(startsAt, { locale, timeZone: data.timeZone });
+  return `${start}${isSameOffset ? '' : ` (${MESSAGES[locale].localTime})`} · ${data.clubName}`;
+}
+
+function defineSavedEventType(getPrefix) {
+  return {
+    category: 'savedEvent',
+    tab: 'Find',
+    render: ({ data, locale, timeZone }) => ({
+      title: `${getPrefix(MESSAGES[locale], data)}: ${data.title}`,
+      body: formatStartAndClub({ data, locale, timeZone }),
+      link: getEventPath(data.eventId),
+    }),
+  };
+}
+
+function renderNearbyEvents({ data, locale, timeZone }) {
+  const messages = MESSAGES[locale];
+  if (data.eventCount === 1) {
+    return {
+      title: messages.nearby[data.kind],
+      body: `${data.title} · ${formatStartAndClub({ data, locale, timeZone })}`,
+      link: getEventPath(data.eventId),
+    };
+  }
+  return {
+    title: messages.formatNearbyCount(data.eventCount),
+    body: messages.formatFirstAndOthers(data.title, data.eventCount - 1),
+    link: EVENT_LIST_PATH,
+  };
+}
+
+export const notificationTypes = {
+  nearbyEvents: { category: 'nearbyEvent', tab: 'Find', render: renderNearbyEvents },
+  eventReminder: defineSavedEventType((messages) => messages.reminder),
+  eventChanged: defineSavedEventType((messages, data) => messages.changed[data.change]),
+  eventCancelled: defineSavedEventType((messages) => messages.cancelled),
+  eventRemoved: {
+    category: 'savedEvent',
+    tab: 'Find',
+    render: ({ data, locale, timeZone }) => ({
+      title: MESSAGES[locale].removed,
+      body: formatStartAndClub({ data, locale, timeZone }),
+      link: EVENT_LIST_PATH,
+    }),
+  },
+};

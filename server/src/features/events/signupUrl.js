@@ -1,0 +1,17 @@
+// A colon followed by a digit starts a port ("club.example:8443"), so it does not end a scheme.
+const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d)/i;
+const WEB_PROTOCOLS = ['http:', 'https:'];
+
+/**
+ * Returns `text` as an absolute http or https URL, or null when it is not a web address.
+ * Text without a scheme gets https.
+ */
+export function parseSignupUrl(text) {
+  const trimmedText = text.trim();
+  const url = URL.parse(SCHEME_PATTERN.test(trimmedText) ? trimmedText : `https://${trimmedText}`);
+  if (!url || !WEB_PROTOCOLS.includes(url.protocol) || !url.hostname.includes('.')) {
+    return null;
+  }
+  // An email address parses as credentials, which can also disguise the real host.
+  return url.username || url.password ? null : url.href;
+}
