@@ -168,6 +168,7 @@ paths:
           schema:
             type: string
             format: date
+          allowReserved: true
       responses:
         '200':
           description: The slots of the day.
@@ -193,6 +194,7 @@ paths:
           schema:
             type: string
             format: date
+          allowReserved: true
       responses:
         '200':
           description: The overview of the day.
@@ -220,6 +222,7 @@ paths:
               - upcoming
               - past
             default: upcoming
+          allowReserved: true
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -325,10 +328,12 @@ paths:
             type: string
             minLength: 1
             maxLength: 120
+          allowReserved: true
         - name: timeZone
           in: query
           schema:
             $ref: '#/components/schemas/TimeZoneName'
+          allowReserved: true
       responses:
         '200':
           description: At most 8 suggestions, named in the caller's locale. There is no
@@ -362,6 +367,7 @@ paths:
           schema:
             type: string
             maxLength: 120
+          allowReserved: true
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -504,6 +510,7 @@ paths:
           schema:
             type: string
             maxLength: 120
+          allowReserved: true
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -944,26 +951,31 @@ paths:
           description: The court that is being edited.
           schema:
             $ref: '#/components/schemas/Id'
+          allowReserved: true
         - name: openFrom
           in: query
           required: true
           schema:
             $ref: '#/components/schemas/OpeningTime'
+          allowReserved: true
         - name: openTo
           in: query
           required: true
           schema:
             $ref: '#/components/schemas/OpeningTime'
+          allowReserved: true
         - name: slotMinutes
           in: query
           required: true
           schema:
             $ref: '#/components/schemas/SlotMinutes'
+          allowReserved: true
         - name: active
           in: query
           schema:
             type: boolean
             default: true
+          allowReserved: true
       responses:
         '200':
           description: The slots of one day.
@@ -1066,9 +1078,383 @@ paths:
           description: Reopens only this week of a weekly closure.
           schema:
             $ref: '#/components/schemas/Id'
+          allowReserved: true
       responses:
         '204':
           description: The courts are open again.
+        default:
+          $ref: '#/components/responses/Problem'
+  /events:
+    get:
+      operationId: listEvents
+      summary: Lists upcoming and running events around a point, by start time.
+      description: A cancelled event is listed only for the players who saved it. The
+        list is empty when neither the request nor the profile has coordinates,
+        unless `saved` is true.
+      tags:
+        - Events
+      parameters:
+        - name: lat
+          in: query
+          description: Goes with `lon`. Defaults to the profile's coordinates.
+          schema:
+            type: number
+            minimum: -90
+            maximum: 90
+          allowReserved: true
+        - name: lon
+          in: query
+          schema:
+            type: number
+            minimum: -180
+            maximum: 180
+          allowReserved: true
+        - name: km
+          in: query
+          description: Defaults to the profile's radius.
+          schema:
+            type: number
+            minimum: 1
+            maximum: 200
+          allowReserved: true
+        - name: kind
+          in: query
+          schema:
+            $ref: '#/components/schemas/EventKind'
+          allowReserved: true
+        - name: dates
+          in: query
+          schema:
+            type: string
+            enum:
+              - weekend
+              - next30Days
+          allowReserved: true
+        - name: query
+          in: query
+          description: Words to find in the title, the description or the club's name.
+          allowReserved: true
+          schema:
+            type: string
+            maxLength: 120
+        - name: saved
+          in: query
+          description: Only the caller's saved events, at any distance.
+          schema:
+            type: boolean
+          allowReserved: true
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of events.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /nearest-event:
+    get:
+      operationId: getNearestEvent
+      summary: Locates the nearest event that matches the filters, up to 1,000 km away.
+      tags:
+        - Events
+      parameters:
+        - name: lat
+          in: query
+          description: Goes with `lon`. Defaults to the profile's coordinates.
+          schema:
+            type: number
+            minimum: -90
+            maximum: 90
+          allowReserved: true
+        - name: lon
+          in: query
+          schema:
+            type: number
+            minimum: -180
+            maximum: 180
+          allowReserved: true
+        - name: kind
+          in: query
+          schema:
+            $ref: '#/components/schemas/EventKind'
+          allowReserved: true
+        - name: dates
+          in: query
+          schema:
+            type: string
+            enum:
+              - weekend
+              - next30Days
+          allowReserved: true
+        - name: query
+          in: query
+          description: Words to find in the title, the description or the club's name.
+          allowReserved: true
+          schema:
+            type: string
+            maxLength: 120
+      responses:
+        '200':
+          description: The event's location, or null when there is none.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - location
+                properties:
+                  location:
+                    type: object
+                    nullable: true
+                    required:
+                      - city
+                      - lat
+                      - lon
+                      - distanceKm
+                    properties:
+                      city:
+                        type: string
+                      lat:
+                        type: number
+                      lon:
+                        type: number
+                      distanceKm:
+                        type: number
+        default:
+          $ref: '#/components/responses/Problem'
+  /event-map:
+    get:
+      operationId: getEventMap
+      summary: Returns the first 200 matching events and the nearest 100 clubs.
+      tags:
+        - Events
+        - Clubs
+      parameters:
+        - name: lat
+          in: query
+          description: Goes with `lon`. Defaults to the profile's coordinates.
+          schema:
+            type: number
+            minimum: -90
+            maximum: 90
+          allowReserved: true
+        - name: lon
+          in: query
+          schema:
+            type: number
+            minimum: -180
+            maximum: 180
+          allowReserved: true
+        - name: km
+          in: query
+          description: Defaults to the profile's radius.
+          schema:
+            type: number
+            minimum: 1
+            maximum: 200
+          allowReserved: true
+        - name: kind
+          in: query
+          schema:
+            $ref: '#/components/schemas/EventKind'
+          allowReserved: true
+        - name: dates
+          in: query
+          schema:
+            type: string
+            enum:
+              - weekend
+              - next30Days
+          allowReserved: true
+        - name: query
+          in: query
+          description: Words to find in the title, the description or the club's name.
+          allowReserved: true
+          schema:
+            type: string
+            maxLength: 120
+        - name: saved
+          in: query
+          description: Only the caller's saved events, at any distance.
+          schema:
+            type: boolean
+          allowReserved: true
+      responses:
+        '200':
+          description: The events and clubs to show as pins.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventMap'
+        default:
+          $ref: '#/components/responses/Problem'
+  /events/{id}:
+    get:
+      operationId: getEvent
+      summary: Returns an event with the friends who saved it and the club's other
+        events.
+      tags:
+        - Events
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDetail'
+        default:
+          $ref: '#/components/responses/Problem'
+    put:
+      operationId: updateEvent
+      summary: Replaces an event's fields and notifies the players who saved it.
+        Admins only.
+      description: Fails as `createEvent` does, or with 409 `EVENT_CANCELLED` or
+        `EVENT_ENDED`.
+      tags:
+        - Events
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventInput'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDetail'
+        default:
+          $ref: '#/components/responses/Problem'
+  /events/{id}/cancel:
+    post:
+      operationId: cancelEvent
+      summary: Cancels an event and notifies the players who saved it. Admins only.
+      description: Fails with 409 `EVENT_CANCELLED` or `EVENT_ENDED`.
+      tags:
+        - Events
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDetail'
+        default:
+          $ref: '#/components/responses/Problem'
+  /events/{id}/save:
+    put:
+      operationId: saveEvent
+      summary: Saves an event for the caller.
+      description: Fails with 409 `EVENT_CANCELLED` or `EVENT_ENDED`.
+      tags:
+        - Events
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDetail'
+        default:
+          $ref: '#/components/responses/Problem'
+    delete:
+      operationId: unsaveEvent
+      summary: Removes an event from the caller's saved events.
+      tags:
+        - Events
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDetail'
+        default:
+          $ref: '#/components/responses/Problem'
+  /events/{id}/calendar-link:
+    post:
+      operationId: createEventCalendarLink
+      summary: Creates a short-lived URL that serves the event as `text/calendar`.
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '201':
+          description: The URL to open.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarLink'
+        default:
+          $ref: '#/components/responses/Problem'
+  /clubs/{id}/events:
+    get:
+      operationId: listClubEvents
+      summary: Lists a club's upcoming events by start time, or its past events latest
+        first.
+      description: Admins also get the cancelled events.
+      tags:
+        - Events
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: period
+          in: query
+          schema:
+            type: string
+            enum:
+              - upcoming
+              - past
+            default: upcoming
+          allowReserved: true
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of events.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubEventPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createEvent
+      summary: Posts an event. Admins only.
+      description: 'Fails with 422 and the `field` at fault: `EVENT_TITLE_REQUIRED`,
+        `EVENT_START_IN_PAST`, `EVENT_END_BEFORE_START`, `EVENT_TOO_FAR_AHEAD`,
+        `INVALID_SIGNUP_URL` or `INCOMPLETE_COORDINATES`.'
+      tags:
+        - Events
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventInput'
+      responses:
+        '201':
+          description: The event.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventDetail'
         default:
           $ref: '#/components/responses/Problem'
   /home:
@@ -1179,6 +1565,7 @@ paths:
               - upcoming
               - past
             default: upcoming
+          allowReserved: true
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -1446,6 +1833,7 @@ paths:
           in: query
           schema:
             $ref: '#/components/schemas/Id'
+          allowReserved: true
       responses:
         '200':
           description: The suggestions.
@@ -1611,6 +1999,7 @@ paths:
           schema:
             type: string
             maxLength: 120
+          allowReserved: true
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -1755,6 +2144,7 @@ paths:
           schema:
             type: string
             maxLength: 120
+          allowReserved: true
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -1864,16 +2254,19 @@ paths:
           description: Defaults to the caller's level.
           schema:
             $ref: '#/components/schemas/Level'
+          allowReserved: true
         - name: includeAdjacentLevels
           in: query
           schema:
             type: boolean
             default: false
+          allowReserved: true
         - name: km
           in: query
           description: The search covers the smaller of this and the caller's `radiusKm`.
           schema:
             $ref: '#/components/schemas/SearchRadiusKm'
+          allowReserved: true
         - name: overlap
           in: query
           description: Only players who share at least 60 minutes of one day with the
@@ -1881,11 +2274,13 @@ paths:
           schema:
             type: boolean
             default: false
+          allowReserved: true
         - name: name
           in: query
           schema:
             type: string
             maxLength: 120
+          allowReserved: true
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -2110,6 +2505,7 @@ paths:
               - level
               - radius
             default: all
+          allowReserved: true
         - name: start
           in: query
           description: With `me` and no cursor, the page starts three rows above the
@@ -2120,6 +2516,7 @@ paths:
               - top
               - me
             default: top
+          allowReserved: true
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -2274,6 +2671,7 @@ paths:
           in: query
           schema:
             $ref: '#/components/schemas/Id'
+          allowReserved: true
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -3242,8 +3640,223 @@ components:
           type: string
           format: date
           nullable: true
+    EventKind:
+      type: string
+      enum:
+        - tournament
+        - clinic
+        - event
+    EventInput:
+      type: object
+      required:
+        - kind
+        - title
+        - startsAt
+      properties:
+        kind:
+          $ref: '#/components/schemas/EventKind'
+        title:
+          type: string
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 2000
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        endsAt:
+          type: string
+          format: date-time
+          nullable: true
+        lat:
+          type: number
+          minimum: -90
+          maximum: 90
+        lon:
+          type: number
+          minimum: -180
+          maximum: 180
+        address:
+          type: string
+          maxLength: 120
+          description: Goes with `lat` and `lon`. Without them the event is at the club.
+        signupUrl:
+          type: string
+          maxLength: 2000
+          nullable: true
+    EventSummary:
+      type: object
+      required:
+        - id
+        - clubId
+        - clubName
+        - city
+        - timeZone
+        - kind
+        - title
+        - startsAt
+        - endsAt
+        - status
+        - lat
+        - lon
+        - distanceKm
+        - isSaved
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        clubId:
+          $ref: '#/components/schemas/Id'
+        clubName:
+          type: string
+        city:
+          type: string
+        timeZone:
+          type: string
+        kind:
+          $ref: '#/components/schemas/EventKind'
+        title:
+          type: string
+        startsAt:
+          $ref: '#/components/schemas/Instant'
+        endsAt:
+          type: string
+          format: date-time
+          nullable: true
+        status:
+          type: string
+          enum:
+            - upcoming
+            - running
+            - ended
+            - cancelled
+        lat:
+          type: number
+        lon:
+          type: number
+        distanceKm:
+          type: number
+          nullable: true
+          description: Null without coordinates.
+        isSaved:
+          type: boolean
+    ClubEvent:
+      allOf:
+        - $ref: '#/components/schemas/EventSummary'
+        - type: object
+          required:
+            - description
+            - address
+            - hasOwnLocation
+            - signupUrl
+            - saveCount
+          properties:
+            description:
+              type: string
+            address:
+              type: string
+            hasOwnLocation:
+              type: boolean
+            signupUrl:
+              type: string
+              nullable: true
+            saveCount:
+              type: integer
+    EventDetail:
+      allOf:
+        - $ref: '#/components/schemas/ClubEvent'
+        - type: object
+          required:
+            - shareUrl
+            - canManage
+            - savedByFriends
+            - otherEvents
+          properties:
+            shareUrl:
+              type: string
+            canManage:
+              type: boolean
+            savedByFriends:
+              type: array
+              maxItems: 50
+              items:
+                $ref: '#/components/schemas/PlayerSummary'
+            otherEvents:
+              type: array
+              maxItems: 3
+              items:
+                $ref: '#/components/schemas/EventSummary'
+    EventPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventSummary'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    ClubEventPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubEvent'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    EventMap:
+      type: object
+      required:
+        - events
+        - hasMoreEvents
+        - clubs
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventSummary'
+        hasMoreEvents:
+          type: boolean
+        clubs:
+          type: array
+          items:
+            type: object
+            required:
+              - id
+              - name
+              - address
+              - city
+              - lat
+              - lon
+              - distanceKm
+            properties:
+              id:
+                $ref: '#/components/schemas/Id'
+              name:
+                type: string
+              address:
+                type: string
+              city:
+                type: string
+              lat:
+                type: number
+              lon:
+                type: number
+              distanceKm:
+                type: number
     HomeEventsSections:
       type: object
+      required:
+        - events
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventSummary'
     HomeFeedSections:
       type: object
     Home:

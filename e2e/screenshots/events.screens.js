@@ -1,0 +1,94 @@
+import { defineScreens } from '../support/defineScreens';
+import { failMap, failSignupPage, serveSignupPage } from '../support/eventData';
+
+const EVENTS_PATH = '/find?segment=events';
+const DEMO_SIGNUP_URLS = 'https://example.com/**';
+
+function locateEvent(isMatch) {
+  return async ({ api }) => `/e/${(await api.get('/events')).items.find(isMatch).id}`;
+}
+
+function locateClubScreen(suffix) {
+  return async ({ api }) => `/clubs/${(await api.get('/clubs')).items[0].id}${suffix}`;
+}
+
+const getTournamentPath = locateEvent((event) => event.kind === 'tournament');
+
+function clickButton({ page, t }, key) {
+  return page.getByRole('button', { name: t(key), exact: true }).click();
+}
+
+function openMenu({ page, t }) {
+  return page
+    .getByRole('button', { name: t('events:menu.open', { title: 'Clay Court Open' }) })
+    .click();
+}
+
+async function selectMapPin(context) {
+  await clickButton(context, 'events:map.showMap');
+  await context.page.getByRole('button', { name: 'Academia Norte' }).click();
+}
+
+async function openFailingMap(context) {
+  await failMap(context.page);
+  await clickButton(context, 'events:map.showMap');
+}
+
+function prepareSignup(routeSignupPage) {
+  return async (context) => {
+    await routeSignupPage(context.page, DEMO_SIGNUP_URLS);
+    await clickButton(context, 'events:detail.signUp');
+  };
+}
+
+async function searchWithoutResults(context) {
+  await clickButton(context, 'events:filters.search');
+  await context.page.getByRole('searchbox').fill('padel');
+  await context.page.getByText(context.t('events:empty.clearFilters')).waitFor();
+}
+
+async function submitInvalidLink(context) {
+  await context.page
+    .getByLabel(context.t('events:form.title'), { exact: true })
+    .fill('Night doubles');
+  await context.page.getByLabel(context.t('events:form.signupUrl')).fill('ftp://club.example');
+  await clickButton(context, 'events:form.post');
+}
+
+async function openCancellation(context) {
+  await openMenu(context);
+  await clickButton(context, 'events:menu.cancel');
+}
+
+function scrollToOtherEvents({ page }) {
+  return page.getByText('Footwork in the park').scrollIntoViewIfNeeded();
+}
+
+const eventList = { path: EVENTS_PATH };
+const adminList = { login: 'admin', path: locateClubScreen('/events') };
+const adminForm = { login: 'admin', path: locateClubScreen('/events/new') };
+
+defineScreens([
+  { name: 'events', ...eventList, states: ['loading', 'error', 'offline', 'empty'] },
+  { name: 'events-search', ...eventList, prepare: searchWithoutResults },
+  {
+    name: 'events-area',
+    ...eventList,
+    prepare: ({ page }) => page.getByRole('button', { name: /^Madrid/ }).click(),
+  },
+  { name: 'events-map', ...eventList, prepare: selectMapPin },
+  { name: 'events-map-failed', ...eventList, prepare: openFailingMap },
+  { name: 'events-of-club', path: locateClubScreen('/events/upcoming') },
+  { name: 'event-detail', path: getTournamentPath, states: ['loading', 'error', 'offline'] },
+  { name: 'event-detail-end', path: getTournamentPath, prepare: scrollToOtherEvents },
+  { name: 'event-cancelled', path: locateEvent((event) => event.status === 'cancelled') },
+  { name: 'event-not-found', path: '/e/00000000-0000-4000-8000-000000000000' },
+  { name: 'event-signup', path: getTournamentPath, prepare: prepareSignup(serveSignupPage) },
+  { name: 'event-signup-failed', path: getTournamentPath, prepare: prepareSignup(failSignupPage) },
+  { name: 'event-admin', ...adminList, states: ['loading', 'error', 'offline'] },
+  { name: 'event-admin-menu', ...adminList, prepare: openMenu },
+  { name: 'event-admin-cancel', ...adminList, prepare: openCancellation },
+  { name: 'event-form', ...adminForm },
+  { name: 'event-form-invalid', ...adminForm, prepare: submitInvalidLink },
+  { name: 'event-club-location', login: 'admin', path: locateClubScreen('/location') },
+]);

@@ -1,0 +1,67 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { renderWithProviders } from '../../../../test';
+import { createTestEvent } from '../../../../test/fixtures/events';
+import { EventMap } from './EventMap';
+
+const GROUP_PIN = { name: '2 events near Club Las Encinas' };
+
+const getEventMap = {
+  events: [createTestEvent(), createTestEvent({ id: 'event-clinic', title: 'Serve and return' })],
+  hasMoreEvents: false,
+  clubs: [
+    {
+      id: 'club-prado',
+      name: 'Tenis El Prado',
+      address: '',
+      city: 'Getafe',
+      lat: 40.3,
+      lon: -3.73,
+      distanceKm: 13,
+    },
+  ],
+};
+
+function renderMap(services) {
+  return renderWithProviders(<EventMap search={{}} />, { responses: { getEventMap }, services });
+}
+
+describe('EventMap', () => {
+  it('lists the events of a pressed group pin', async () => {
+    await renderMap();
+
+    await userEvent.press(await screen.findByRole('button', GROUP_PIN));
+
+    expect(screen.getByText('Winter Clay Open')).toBeOnTheScreen();
+    expect(screen.getByText('Serve and return')).toBeOnTheScreen();
+  });
+
+  it("opens a club's events from the card of its pin", async () => {
+    const { getCurrentRoute } = await renderMap();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Tenis El Prado' }));
+    await userEvent.press(screen.getByText('Getafe'));
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'UpcomingClubEvents',
+      params: { clubId: 'club-prado' },
+    });
+  });
+
+  it('mounts no map without a token', async () => {
+    await renderMap({ isMapAvailable: false });
+
+    await screen.findByText("The map isn't available");
+
+    expect(screen.queryByTestId('map-view')).toBeNull();
+  });
+
+  it('mounts the map again on Retry after a load error', async () => {
+    await renderMap();
+    await screen.findByRole('button', GROUP_PIN);
+    fireEvent(screen.getByTestId('map-view'), 'loadError');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(screen.getByRole('button', GROUP_PIN)).toBeOnTheScreen();
+  });
+});

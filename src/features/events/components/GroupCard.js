@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
+import { ListGroup, ListRow } from '../../../components';
+import { createStyles } from '../../../theme';
+import { listGroupClubs, listGroupEvents } from '../mapPins';
+import { EventRow } from './EventRow';
+
+/** The events and clubs of the selected pin. It leaves the map's attribution line uncovered. */
+export function GroupCard({ group }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <ScrollView style={styles.card}>
+      <ListGroup>
+        {listGroupEvents(group).map((event) => (
+          <EventRow key={event.id} event={event} />
+        ))}
+        {listGroupClubs(group).map((club) => (
+          <ListRow
+            key={club.id}
+            icon="tennis"
+            title={club.name}
+            subtitle={club.address || club.city}
+            onPress={() =>
+              navigation.push('UpcomingClubEvents', { clubId: club.id, clubName: club.name })
+            }
+          />
+        ))}
+      </ListGroup>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ radius, sizes, spacing }) => ({
+  card: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    bottom: sizes.touchTarget + spacing.xl,
+    maxHeight: '38%',
+    borderRadius: radius.card,
+  },
+}));

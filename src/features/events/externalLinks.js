@@ -1,0 +1,33 @@
+import i18next from 'i18next';
+import { Linking, Platform } from 'react-native';
+import { showErrorToast } from '../../components';
+
+export function isHttpsUrl(url) {
+  return /^https:\/\//i.test(url);
+}
+
+/** Whether a web page may hand `url` to another app. Custom app schemes are refused. */
+export function isSystemUrl(url) {
+  return /^(http|mailto|tel):/i.test(url);
+}
+
+// React Native's URL#hostname takes an "@" in the path for the end of the credentials.
+export function parseHostname(url) {
+  return /^https?:\/\/(?:[^/?#]*@)?([^/?#:]+)/i.exec(url)?.[1] ?? '';
+}
+
+export function buildMapsUrl({ lat, lon, label }) {
+  const encodedLabel = encodeURIComponent(label);
+  return Platform.select({
+    android: `geo:0,0?q=${lat},${lon}(${encodedLabel})`,
+    default: `https://maps.apple.com/?ll=${lat},${lon}&q=${encodedLabel}`,
+  });
+}
+
+export async function openExternalUrl(url) {
+  try {
+    await Linking.openURL(url);
+  } catch {
+    showErrorToast(i18next.t('events:linkFailed'));
+  }
+}
