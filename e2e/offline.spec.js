@@ -1,6 +1,6 @@
 import { openTab, setOffline } from './support/appActions';
 import { expect, test } from './support/fixtures';
-import { createInvitation } from './support/matchData';
+import { sendInvitation } from './support/matchData';
 
 const OFFLINE_BANNER = /You're offline\. Last updated at/;
 
@@ -13,7 +13,7 @@ async function waitUntilCached(page, endpointName) {
 async function openHomeWithInvitation({ createPlayer, openApp }) {
   const ana = await createPlayer({ displayName: 'Ana Soler' });
   const bruno = await createPlayer({ displayName: 'Bruno Gil' });
-  const match = await createInvitation(bruno, { opponentId: ana.id });
+  const match = await sendInvitation(bruno, { opponentId: ana.id });
   const page = await openApp(ana);
   await waitUntilCached(page, 'getHome');
   return { page, ana, bruno, match };

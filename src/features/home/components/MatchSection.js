@@ -16,13 +16,15 @@ function MatchCarousel({ matches, MatchComponent }) {
   const [carouselWidth, setCarouselWidth] = useState(0);
   const cardWidth = carouselWidth - spacing.screen - CARD_GAP - VISIBLE_NEXT_CARD_WIDTH;
 
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A hidden screen measures 0 wide, which would reset the scroll position.
+    if (layout.width > 0) {
+      setCarouselWidth(layout.width);
+    }
+  }
+
   return (
-    <View
-      style={styles.carousel}
-      onLayout={({ nativeEvent }) =>
-        nativeEvent.layout.width > 0 && setCarouselWidth(nativeEvent.layout.width)
-      }
-    >
+    <View testID="match-carousel" style={styles.carousel} onLayout={handleLayout}>
       {carouselWidth > 0 && (
         <ScrollView
           horizontal
