@@ -7,7 +7,7 @@ import { usePendingLink } from '../hooks';
 import { clearPendingLink } from '../store/pendingLinkSlice';
 import { findRouteByPath } from './links';
 
-function openPath(navigationRef, { path, isAfterSignUp }) {
+function openPath(navigationRef, { path, previousAccountState }) {
   const route = findRouteByPath(path);
   if (!route) {
     showErrorToast(i18next.t('app:unknownLink'));
@@ -17,8 +17,12 @@ function openPath(navigationRef, { path, isAfterSignUp }) {
     navigationRef.navigate('Tabs', { screen: route.name, params: route.params }, { pop: true });
     return;
   }
-  // `isAfterSignUp` is last so that a link's query string cannot set it.
-  const params = { ...route.params, isAfterSignUp };
+  // The two flags are last so that a link's query string cannot set them.
+  const params = {
+    ...route.params,
+    isAfterSignIn: previousAccountState === 'signedOut',
+    isAfterSignUp: previousAccountState === 'noProfile',
+  };
   const currentRoute = navigationRef.getCurrentRoute();
   if (currentRoute.name !== route.name || !shallowEqual(currentRoute.params, params)) {
     navigationRef.dispatch(StackActions.push(route.name, params));
@@ -32,11 +36,11 @@ export function usePendingLinkNavigation({ navigationRef, isNavigationReady, acc
   const previousAccountStateRef = useRef(accountState);
 
   useEffect(() => {
-    const isAfterSignUp = previousAccountStateRef.current === 'noProfile';
+    const previousAccountState = previousAccountStateRef.current;
     previousAccountStateRef.current = accountState;
     if (path && isNavigationReady && accountState === 'ready') {
       dispatch(clearPendingLink());
-      openPath(navigationRef, { path, isAfterSignUp });
+      openPath(navigationRef, { path, previousAccountState });
     }
   }, [accountState, dispatch, isNavigationReady, navigationRef, path]);
 }

@@ -2,6 +2,7 @@ import { useGetHomeQuery } from '../../../api';
 import { QueryState, Screen, Skeleton } from '../../../components';
 import { HomeHeader } from '../components/HomeHeader';
 import { MatchSections } from '../components/MatchSections';
+import { NearbyEventsSection } from '../components/NearbyEventsSection';
 
 export function HomeScreen() {
   const homeQuery = useGetHomeQuery();
@@ -17,6 +18,7 @@ export function HomeScreen() {
         {(home) => (
           <>
             <MatchSections home={home} />
+            <NearbyEventsSection events={home.events} />
           </>
         )}
       </QueryState>
