@@ -1,28 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListGroup, SectionHeader } from '../../../components';
 import { useCurrentUser, useOpenTab } from '../../../hooks';
 import { formatDistance } from '../../../utils';
 import { EventRow } from '../../events';
+import { CityPrompt } from '../../profile';
 
 function NoEventsCard() {
   const { t } = useTranslation('home');
-  const navigation = useNavigation();
   const { lat, radiusKm } = useCurrentUser();
 
   if (lat === null) {
-    return (
-      <EmptyState
-        isCompact
-        icon="map-marker-question-outline"
-        title={t('events.noCityTitle')}
-        message={t('events.noCityMessage')}
-        action={{
-          label: t('events.chooseCity'),
-          onPress: () => navigation.navigate('EditProfile'),
-        }}
-      />
-    );
+    return <CityPrompt isCompact />;
   }
   return (
     <EmptyState

@@ -1,5 +1,6 @@
 import { useGetHomeQuery } from '../../../api';
 import { QueryState, Screen, Skeleton } from '../../../components';
+import { ActivitySection } from '../components/ActivitySection';
 import { HomeHeader } from '../components/HomeHeader';
 import { MatchSections } from '../components/MatchSections';
 import { NearbyEventsSection } from '../components/NearbyEventsSection';
@@ -19,6 +20,7 @@ export function HomeScreen() {
           <>
             <MatchSections home={home} />
             <NearbyEventsSection events={home.events} />
+            <ActivitySection activity={home.activity} />
           </>
         )}
       </QueryState>
