@@ -1,7 +1,7 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -61,6 +61,7 @@ function PresentedSheet({ title, isTall = false, onClose, children }) {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -68,7 +69,6 @@ function PresentedSheet({ title, isTall = false, onClose, children }) {
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={[
@@ -92,6 +92,16 @@ function PresentedSheet({ title, isTall = false, onClose, children }) {
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+// VoiceOver ignores only the siblings of a modal view, so `aria-modal` goes on the portal's root.
+function SheetContainer({ children }) {
+  const styles = useStyles();
+  return (
+    <View aria-modal style={styles.container}>
+      {children}
+    </View>
   );
 }
 
@@ -125,6 +135,7 @@ function SheetHandle() {
 }
 
 const useStyles = createStyles(({ colors, radius }) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: {
     pointerEvents: 'none',
     borderTopLeftRadius: radius.sheet,

@@ -77,5 +77,5 @@ const useStyles = createStyles(({ fonts, spacing }) => ({
   },
   title: { maxWidth: '100%', marginTop: spacing.sm, fontFamily: fonts.bold },
   message: { width: '100%', maxWidth: 310 },
-  actions: { minWidth: 170, maxWidth: '100%', marginTop: spacing.md },
+  actions: { minWidth: 210, maxWidth: '100%', marginTop: spacing.md },
 }));

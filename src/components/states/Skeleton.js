@@ -3,30 +3,63 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useServices } from '../../services';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, spacing, useTheme } from '../../theme';
+import { Card } from '../layout/Card';
+import { Column } from '../layout/Column';
 
-// The skeleton library reads the `style` object of each child element and does not render custom
-// components, so the shapes are functions that return plain Views with flat styles.
+const MIN_CARD_HEIGHT_WITH_BUTTON = 128;
 
-function renderCards({ styles, count = 3, height = 140 }) {
-  return Array.from({ length: count }, (_, index) => (
-    <View key={index} style={{ ...styles.card, height }} />
-  ));
+const SHAPES = {
+  cards: CardsShape,
+  rows: RowsShape,
+  tiles: TilesShape,
+  detail: DetailShape,
+  profile: ProfileShape,
+};
+
+export function Skeleton({ shape = 'rows', count, height }) {
+  const { t } = useTranslation('common');
+  const Shape = SHAPES[shape];
+  return (
+    <Column accessible role="progressbar" aria-label={t('loading')} aria-busy>
+      <Shape count={count} height={height} />
+    </Column>
+  );
 }
 
-function renderRows({ styles, count = 6 }) {
+/**
+ * The skeleton library reads the `style` of each child element and renders no custom component,
+ * so `children` must be plain Views with one style object each.
+ */
+function Shimmer({ children }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const services = useServices();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <services.Skeleton
+      baseColor={colors.surfaceVariant}
+      highlightColor={colors.border}
+      isAnimated={!isMotionReduced}
+    >
+      <View style={styles.column}>{children}</View>
+    </services.Skeleton>
+  );
+}
+
+function renderRows(styles, count) {
   return Array.from({ length: count }, (_, index) => (
     <View key={index} style={styles.row}>
       <View style={styles.avatar} />
       <View style={styles.lines}>
-        <View style={styles.title} />
-        <View style={styles.subtitle} />
+        <View style={styles.longLine} />
+        <View style={styles.shortLine} />
       </View>
     </View>
   ));
 }
 
-function renderTiles({ styles, count = 9, height = 56 }) {
+function renderTiles(styles, count, height) {
   return (
     <View style={styles.grid}>
       {Array.from({ length: count }, (_, index) => (
@@ -36,53 +69,68 @@ function renderTiles({ styles, count = 9, height = 56 }) {
   );
 }
 
-function renderDetail({ styles, count = 3, height = 150 }) {
-  return (
-    <View style={styles.column}>
-      <View style={{ ...styles.card, height }} />
-      <View style={styles.heading} />
-      {renderRows({ styles, count })}
-    </View>
-  );
-}
-
-const SHAPE_RENDERERS = {
-  cards: renderCards,
-  rows: renderRows,
-  tiles: renderTiles,
-  detail: renderDetail,
-};
-
-export function Skeleton({ shape = 'rows', count, height }) {
+function RowsShape({ count = 6 }) {
   const styles = useStyles();
-  const { t } = useTranslation('common');
-  const { colors } = useTheme();
-  const services = useServices();
-  const isMotionReduced = useReducedMotion();
-  const renderShape = SHAPE_RENDERERS[shape];
+  return <Shimmer>{renderRows(styles, count)}</Shimmer>;
+}
 
+function TilesShape({ count = 9, height = 56 }) {
+  const styles = useStyles();
+  return <Shimmer>{renderTiles(styles, count, height)}</Shimmer>;
+}
+
+function CardsShape({ count = 3, height = 140 }) {
+  const styles = useStyles();
+  return Array.from({ length: count }, (_, index) => (
+    <Card key={index}>
+      <Shimmer>
+        <View style={{ ...styles.cardContent, minHeight: height - 2 * spacing.card }}>
+          {renderRows(styles, 1)}
+          {height >= MIN_CARD_HEIGHT_WITH_BUTTON && <View style={styles.button} />}
+        </View>
+      </Shimmer>
+    </Card>
+  ));
+}
+
+function DetailShape({ count = 3, height = 150 }) {
+  const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} aria-busy>
-      <services.Skeleton
-        baseColor={colors.surfaceVariant}
-        highlightColor={colors.border}
-        isAnimated={!isMotionReduced}
-      >
-        <View style={styles.column}>{renderShape({ styles, count, height })}</View>
-      </services.Skeleton>
-    </View>
+    <Shimmer>
+      <View style={{ ...styles.block, height }} />
+      <View style={styles.heading} />
+      {renderRows(styles, count)}
+    </Shimmer>
   );
 }
 
-const useStyles = createStyles(({ radius, spacing }) => ({
+function ProfileShape() {
+  const styles = useStyles();
+  return (
+    <Shimmer>
+      <View style={styles.name} />
+      <View style={styles.longLine} />
+      <View style={styles.shortLine} />
+      <View style={styles.block} />
+      <View style={styles.block} />
+      <View style={styles.heading} />
+      {renderTiles(styles, 3, 120)}
+    </Shimmer>
+  );
+}
+
+const useStyles = createStyles(({ radius }) => ({
   column: { gap: spacing.md },
-  card: { borderRadius: radius.card },
+  cardContent: { justifyContent: 'space-between' },
+  block: { height: 80, borderRadius: radius.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
-  avatar: { width: 44, height: 44, borderRadius: 22 },
+  avatar: { width: 44, height: 44, borderRadius: radius.round },
   lines: { flex: 1, gap: spacing.sm },
-  title: { width: '62%', height: 14, borderRadius: 7 },
-  subtitle: { width: '38%', height: 12, borderRadius: 6 },
-  heading: { width: '45%', height: 18, borderRadius: 9, marginTop: spacing.sm },
+  longLine: { width: '70%', height: 14, borderRadius: radius.round },
+  shortLine: { width: '42%', height: 12, borderRadius: radius.round },
+  name: { width: '55%', height: 28, borderRadius: radius.round },
+  heading: { width: '45%', height: 18, marginTop: spacing.sm, borderRadius: radius.round },
+  button: { height: 40, borderRadius: radius.round },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { width: '30%', flexGrow: 1, borderRadius: radius.input },
 }));

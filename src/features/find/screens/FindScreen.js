@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen, Segments } from '../../../components';
+import { EventsLocationButton, EventsSegment } from '../../events';
 import { RankingSegment } from '../../ranking';
 import { PlayersSegment } from '../components/PlayersSegment';
 import { SearchAreaButton } from '../components/SearchAreaButton';
 
 const SEGMENTS = [
   { name: 'players', Content: PlayersSegment, LocationButton: SearchAreaButton },
+  { name: 'events', Content: EventsSegment, LocationButton: EventsLocationButton },
   { name: 'ranking', Content: RankingSegment, LocationButton: SearchAreaButton },
 ];
 

@@ -50,7 +50,7 @@ export function PlayerProfileScreen({ navigation, route }) {
       }
     >
       <ProfileAvatar player={player} />
-      <QueryState query={playerQuery} skeleton={<Skeleton shape="cards" height={88} count={4} />}>
+      <QueryState query={playerQuery} skeleton={<Skeleton shape="profile" />}>
         {() => (
           <>
             <ProfileSummary player={player} />
