@@ -6,7 +6,7 @@ export async function up(knex) {
       WHERE status = 'active';
 
     -- The number of active players with each (points, win_count), so that a rank is a sum over
-    -- distinct totals instead of a count of players. ranking_group is a level or a city id.
+    -- distinct totals instead of a count of players. ranking_group is 'all', a level or a city id.
     CREATE TABLE ranking_counts (
       ranking_group text COLLATE "C" NOT NULL,
       points integer NOT NULL,
@@ -38,7 +38,7 @@ export async function up(knex) {
       -- One sorted upsert per statement locks rows in a fixed order, which prevents deadlocks.
       INSERT INTO ranking_counts (ranking_group, points, win_count, player_count)
       SELECT ranking_group, points, win_count, sum(delta)
-      FROM unnest(changes), unnest(ARRAY[level, city_id::text]) AS ranking_group
+      FROM unnest(changes), unnest(ARRAY['all', level, city_id::text]) AS ranking_group
       WHERE ranking_group IS NOT NULL
       GROUP BY ranking_group, points, win_count
       HAVING sum(delta) <> 0

@@ -1,114 +1,103 @@
 import { queryRow, queryRows } from '../../database/query.js';
 import { buildRadiusBindings } from '../../utils/geo.js';
 import { NEARBY_CITIES_SQL } from '../cities/queries.js';
-import { buildPlayerSummarySql } from '../players/playerSummary.js';
 
-// A scope is a set of groups. A group is a value of users.level or users.city_id, and is one range
-// of a ranking index and of ranking_counts.
+// A scope is a set of values of one users column; each value is one range of a ranking index.
+// `groupsSql` selects the ranking_counts groups that hold the same players.
 const SCOPES = {
-  all: { column: 'level', groupsSql: `VALUES ('amateur'), ('semi_pro'), ('pro')` },
-  level: { column: 'level', groupsSql: 'VALUES (:level)' },
-  radius: { column: 'city_id', groupsSql: `SELECT id FROM (${NEARBY_CITIES_SQL}) nearby` },
+  all: {
+    column: 'level',
+    valuesSql: `VALUES ('amateur'), ('semi_pro'), ('pro')`,
+    groupsSql: `VALUES ('all')`,
+  },
+  level: { column: 'level', valuesSql: 'VALUES (:level)', groupsSql: 'VALUES (:level)' },
+  radius: {
+    column: 'city_id',
+    valuesSql: `SELECT id FROM (${NEARBY_CITIES_SQL}) nearby`,
+    groupsSql: `SELECT CAST(id AS text) FROM (${NEARBY_CITIES_SQL}) nearby`,
+  },
 };
+
+const BETTER_TOTALS_SQL = `ranking_counts
+  WHERE ranking_group = scope_groups.name AND (points, win_count) > (:points, :winCount)`;
+
+const RANK_SQL = `
+  SELECT coalesce(sum(ahead.player_count), 0) + 1 AS rank
+  FROM scope_groups,
+    LATERAL (SELECT sum(player_count) AS player_count FROM ${BETTER_TOTALS_SQL}) ahead`;
 
 function buildScopeBindings(scope, viewer) {
   return scope === 'radius' ? buildRadiusBindings(viewer) : { level: viewer.level };
 }
 
-/** Selects the `:rowCount` players of the scope that follow `start` in the given direction. */
-function buildPlayersSql({ scope, hasStart, isAscending }) {
-  const direction = isAscending ? 'ASC' : 'DESC';
-  const orderSql = `ORDER BY points ${direction}, win_count ${direction}, id ${direction}`;
-  const startSql = `(points, win_count, id) ${isAscending ? '>' : '<'}
-    (:startPoints, :startWinCount, :startId)`;
-  return `
-    SELECT candidate.* FROM ranking_groups g, LATERAL (
-      SELECT id, points, win_count FROM users
-      WHERE status = 'active' AND ${SCOPES[scope].column} = g.value
-        ${hasStart ? `AND ${startSql}` : ''}
-      ${orderSql} LIMIT :rowCount
-    ) candidate
-    ${orderSql} LIMIT :rowCount`;
-}
-
-function buildStartBindings(start) {
-  const [startPoints, startWinCount, startId] = start ?? [];
-  return { startPoints, startWinCount, startId };
-}
-
 /**
- * Returns up to `limit + 1` ranked players after `after` (`[points, winCount, id]` or null), and
- * one more row with `isViewerRow` for the viewer.
+ * Lists the `rowCount` players of the viewer's `scope` that follow `after`, which is
+ * `[points, winCount, id]` or null. With `isAscending`, lists those that precede it, nearest first.
  */
-export function listRankedPlayers(db, { viewer, scope, after, limit }) {
+export function listScopePlayers(db, { viewer, scope, after, rowCount, isAscending = false }) {
+  const [afterPoints, afterWinCount, afterId] = after ?? [];
+  const [direction, operator] = isAscending ? ['ASC', '>'] : ['DESC', '<'];
+  const orderSql = `ORDER BY points ${direction}, win_count ${direction}, id ${direction}`;
+  const afterSql = `(points, win_count, id) ${operator} (:afterPoints, :afterWinCount, :afterId)`;
+  // With a plain `LIMIT :rowCount`, PostgreSQL plans the prepared statement again on every call.
+  const limitSql = 'LIMIT (SELECT CAST(:rowCount AS integer))';
   return queryRows(
     db,
-    `WITH ranking_groups (value) AS (${SCOPES[scope].groupsSql}),
-     entries AS (
-       SELECT page.*, false AS is_viewer_row
-       FROM (${buildPlayersSql({ scope, hasStart: after !== null, isAscending: false })}) page
-       UNION ALL
-       SELECT id, points, win_count, true FROM users WHERE id = :viewerId
-     ),
-     totals AS (
-       SELECT c.points, c.win_count, sum(c.player_count) AS player_count
-       FROM ranking_counts c
-       WHERE c.ranking_group = ANY (ARRAY(SELECT CAST(value AS text) FROM ranking_groups))
-         AND c.points >= (SELECT min(points) FROM entries)
-         AND c.player_count > 0
-       GROUP BY c.points, c.win_count
-     ),
-     standings AS (
-       SELECT points, win_count,
-         sum(player_count) OVER best_first - player_count + 1 AS rank,
-         lag(points) OVER best_first AS next_points,
-         lag(player_count) OVER best_first AS next_player_count
-       FROM totals
-       WINDOW best_first AS (ORDER BY points DESC, win_count DESC)
-     )
-     SELECT e.is_viewer_row, e.points, e.win_count, s.rank,
-       s.rank - s.next_player_count AS next_rank,
-       s.next_points - e.points AS points_to_next_rank,
-       (SELECT ${buildPlayerSummarySql('u')} FROM users u WHERE u.id = e.id) AS player
-     FROM entries e
-     JOIN standings s USING (points, win_count)
-     ORDER BY e.points DESC, e.win_count DESC, e.id DESC`,
-    {
-      viewerId: viewer.id,
-      rowCount: limit + 1,
-      ...buildScopeBindings(scope, viewer),
-      ...buildStartBindings(after),
-    },
+    `SELECT id, points, win_count, display_name, level, status
+     FROM users
+     WHERE id = ANY (ARRAY(
+       SELECT id FROM (${SCOPES[scope].valuesSql}) scope_values (value), LATERAL (
+         SELECT id, points, win_count FROM users
+         WHERE status = 'active' AND ${SCOPES[scope].column} = scope_values.value
+           ${after ? `AND ${afterSql}` : ''}
+         ${orderSql} ${limitSql}
+       ) candidates
+       ${orderSql} ${limitSql}
+     ))
+     ${orderSql}`,
+    { afterPoints, afterWinCount, afterId, rowCount, ...buildScopeBindings(scope, viewer) },
   );
 }
 
-/** Lists the `rowCount` players that precede the viewer in the ranking, nearest first. */
-export function listPrecedingPlayers(db, { viewer, scope, rowCount }) {
-  return queryRows(
-    db,
-    `WITH ranking_groups (value) AS (${SCOPES[scope].groupsSql})
-     ${buildPlayersSql({ scope, hasStart: true, isAscending: true })}`,
-    {
-      rowCount,
-      ...buildScopeBindings(scope, viewer),
-      ...buildStartBindings([viewer.points, viewer.winCount, viewer.id]),
-    },
-  );
+function queryScopeCounts(db, sql, { player, viewer, scope }) {
+  return queryRow(db, `WITH scope_groups (name) AS (${SCOPES[scope].groupsSql}) ${sql}`, {
+    points: player.points,
+    winCount: player.winCount,
+    ...buildScopeBindings(scope, viewer),
+  });
 }
 
 /** Returns the rank of `player` in the viewer's `scope`. */
 export async function calculateRank(db, { player, viewer, scope }) {
-  const { rank } = await queryRow(
-    db,
-    `WITH ranking_groups (value) AS (${SCOPES[scope].groupsSql})
-     SELECT coalesce(sum(player_count), 0) + 1 AS rank
-     FROM ranking_counts
-     WHERE ranking_group = ANY (ARRAY(SELECT CAST(value AS text) FROM ranking_groups))
-       AND points >= :points
-       AND (points > :points OR win_count > :winCount)`,
-    { points: player.points, winCount: player.winCount, ...buildScopeBindings(scope, viewer) },
-  );
+  const { rank } = await queryScopeCounts(db, RANK_SQL, { player, viewer, scope });
   return rank;
+}
+
+/**
+ * Returns the `rank` of `player`, the `tiedCount` of players who have it, and the next better total
+ * as `nextTotal: { points, playerCount }`, which is null at rank 1.
+ */
+export function calculateStanding(db, { player, viewer, scope }) {
+  return queryScopeCounts(
+    db,
+    `SELECT
+       (${RANK_SQL}) AS rank,
+       (
+         SELECT coalesce(sum(player_count), 0) FROM scope_groups
+         JOIN ranking_counts ON ranking_group = scope_groups.name
+         WHERE points = :points AND win_count = :winCount
+       ) AS tied_count,
+       (
+         SELECT json_build_object('points', points, 'playerCount', sum(player_count))
+         FROM scope_groups, LATERAL (
+           SELECT points, win_count, player_count FROM ${BETTER_TOTALS_SQL} AND player_count > 0
+           ORDER BY points, win_count LIMIT 1
+         ) next_totals
+         GROUP BY points, win_count
+         ORDER BY points, win_count LIMIT 1
+       ) AS next_total`,
+    { player, viewer, scope },
+  );
 }
 
 /** Adds the player_results rows of `matchId` to the totals of its two players. */

@@ -1,26 +1,67 @@
 import { buildPage, decodeCursor } from '../../database/paging.js';
 import { createProblem } from '../../problems/index.js';
 import { calculateDistanceKm } from '../../utils/geo.js';
+import { toPlayerSummary } from '../players/playerSummary.js';
 import {
   calculateRank,
-  listPrecedingPlayers,
-  listRankedPlayers,
+  calculateStanding,
+  listScopePlayers,
   updatePlayerTotals,
 } from './queries.js';
 
 const PRECEDING_ROW_COUNT = 3;
 
-/** Returns the position after which a page has the viewer's row near its top, or null for rank 1. */
-async function findPositionBeforeViewer(context, { viewer, scope, limit }) {
-  const precedingRowCount = Math.min(PRECEDING_ROW_COUNT, limit - 1);
-  const rowCount = precedingRowCount + 1;
-  const players = await listPrecedingPlayers(context.db, { viewer, scope, rowCount });
-  const player = players[precedingRowCount];
-  return player ? [player.points, player.winCount, player.id] : null;
+function getSortKey({ points, winCount, id }) {
+  return [points, winCount, id];
 }
 
-function toRankingEntry({ player, rank, points, winCount }) {
-  return { ...player, rank, points, winCount };
+function hasEqualTotals(player, otherPlayer) {
+  return player.points === otherPlayer.points && player.winCount === otherPlayer.winCount;
+}
+
+function toRankingEntry(player, rank) {
+  return { ...toPlayerSummary(player), rank, points: player.points, winCount: player.winCount };
+}
+
+/** Returns the sort key after which a page has the viewer near its top, or null for the first. */
+async function findSortKeyBeforeViewer({ db }, { viewer, scope, limit }) {
+  const precedingRowCount = Math.min(PRECEDING_ROW_COUNT, limit - 1);
+  const players = await listScopePlayers(db, {
+    viewer,
+    scope,
+    after: getSortKey(viewer),
+    rowCount: precedingRowCount + 1,
+    isAscending: true,
+  });
+  return players.length > precedingRowCount ? getSortKey(players.at(-1)) : null;
+}
+
+async function listRankingEntries({ db }, { viewer, scope, after, rowCount }) {
+  const players = await listScopePlayers(db, { viewer, scope, after, rowCount });
+  const findFirstTiedIndex = (player) =>
+    players.findIndex((other) => hasEqualTotals(player, other));
+  if (after === null || players.length === 0) {
+    return players.map((player) => toRankingEntry(player, findFirstTiedIndex(player) + 1));
+  }
+
+  // The page may start among tied players. Every later rank continues from the last of them.
+  const [firstPlayer] = players;
+  const { rank, tiedCount } = await calculateStanding(db, { player: firstPlayer, viewer, scope });
+  const earlierTiedCount =
+    tiedCount - players.filter((other) => hasEqualTotals(firstPlayer, other)).length;
+  return players.map((player) => {
+    const index = findFirstTiedIndex(player);
+    return toRankingEntry(player, index === 0 ? rank : rank + earlierTiedCount + index);
+  });
+}
+
+async function getViewerEntry({ db }, { viewer, scope }) {
+  const { rank, nextTotal } = await calculateStanding(db, { player: viewer, viewer, scope });
+  return {
+    ...toRankingEntry(viewer, rank),
+    nextRank: nextTotal && rank - nextTotal.playerCount,
+    pointsToNextRank: nextTotal && nextTotal.points - viewer.points,
+  };
 }
 
 export async function listRanking(context, { viewer, scope, start, cursor, limit }) {
@@ -29,24 +70,17 @@ export async function listRanking(context, { viewer, scope, start, cursor, limit
   }
   const after =
     start === 'me' && !cursor
-      ? await findPositionBeforeViewer(context, { viewer, scope, limit })
+      ? await findSortKeyBeforeViewer(context, { viewer, scope, limit })
       : decodeCursor(cursor, ['integer', 'integer', 'uuid']);
 
-  const rows = await listRankedPlayers(context.db, { viewer, scope, after, limit });
-  const viewerRow = rows.find((row) => row.isViewerRow);
-  const pageRows = rows.filter((row) => !row.isViewerRow);
+  const [entries, currentPlayer] = await Promise.all([
+    listRankingEntries(context, { viewer, scope, after, rowCount: limit + 1 }),
+    getViewerEntry(context, { viewer, scope }),
+  ]);
   return {
-    ...buildPage(pageRows, {
-      limit,
-      getCursorValues: (row) => [row.points, row.winCount, row.player.id],
-      mapRow: toRankingEntry,
-    }),
+    ...buildPage(entries, { limit, getCursorValues: getSortKey }),
     isFirstPage: after === null,
-    currentPlayer: {
-      ...toRankingEntry(viewerRow),
-      nextRank: viewerRow.nextRank,
-      pointsToNextRank: viewerRow.pointsToNextRank,
-    },
+    currentPlayer,
   };
 }
 
