@@ -66,11 +66,18 @@ export async function createTestDatabase() {
 /** Returns a function that deletes the jobs and empties every table that is empty now. */
 export async function createDatabaseCleaner(db) {
   const tables = await db('pg_tables').where({ schemaname: 'public' }).select('tablename');
-  const emptyTableNames = [];
+  const emptyTableNames = ['graphile_worker._private_jobs'];
   for (const { tablename } of tables) {
     if (!(await db(tablename).first())) {
       emptyTableNames.push(tablename);
     }
   }
-  return () => db.raw(`TRUNCATE ${emptyTableNames.join(', ')}, graphile_worker._private_jobs`);
+  // One statement, because foreign keys are checked at its end. It is much faster than TRUNCATE.
+  const deletions = emptyTableNames.map((name, index) => `d${index} AS (DELETE FROM ${name})`);
+  const deleteRowsSql = `WITH ${deletions.join(', ')} SELECT;`;
+  // The second run deletes the count rows that triggers wrote during the first.
+  return async () => {
+    await db.raw(deleteRowsSql);
+    await db.raw(deleteRowsSql);
+  };
 }

@@ -132,6 +132,10 @@ footer a {
   letter-spacing: 0.08em;
   text-transform: uppercase;
 }
+.details:not(:last-child) {
+  padding-bottom: 16px;
+  border-bottom: 1px solid var(--border);
+}
 .details dd:not(:last-child) {
   margin-bottom: 12px;
 }
