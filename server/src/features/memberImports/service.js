@@ -13,6 +13,7 @@ export async function classifyMemberList(context, { club, adminId, entries }) {
     club,
     adminId,
     radiusKm: SUGGESTION_RADIUS_KM,
+    names: entries.map((entry) => entry.listedName),
   });
   return classifyEntries({ entries, registeredPeople, nearbyPlayers });
 }

@@ -1,6 +1,7 @@
 import { queryRows } from '../../database/query.js';
 import { buildRadiusBindings } from '../../utils/geo.js';
 import { NEARBY_CITIES_SQL } from '../cities/queries.js';
+import { buildSearchName } from '../players/nameSearch.js';
 import { buildVisibleUserCondition } from '../players/visibility.js';
 
 const IS_MEMBER_SQL = 'EXISTS (SELECT FROM memberships WHERE club_id = :clubId AND user_id = u.id)';
@@ -20,20 +21,29 @@ export function listMembershipStates(db, { clubId, adminId, userIds }) {
   );
 }
 
-/** The players around `club` whom `adminId` may add, nearest first. */
-export function listAddablePlayersNearby(db, { club, adminId, radiusKm }) {
+/**
+ * The players around `club` whom `adminId` may add, nearest first. Only those with two words that
+ * occur in `names` are returned, because no other player can match one of them.
+ */
+export function listAddablePlayersNearby(db, { club, adminId, radiusKm, names }) {
+  const words = [...new Set(names.flatMap((name) => buildSearchName(name).split(' ')))];
+  const { id: clubId, lat, lon } = club;
   return queryRows(
     db,
-    `SELECT u.id, u.display_name, u.level, u.city
-     FROM (${NEARBY_CITIES_SQL}) c
-     JOIN users u ON u.city_id = c.id
+    `WITH nearby_cities AS MATERIALIZED (${NEARBY_CITIES_SQL})
+     SELECT u.id, u.display_name, u.level, u.city
+     FROM (
+       SELECT w.user_id, c.distance_km
+       FROM nearby_cities c
+       JOIN user_name_words w ON w.city_id = c.id
+       WHERE w.word IN (SELECT unnest(CAST(:words AS text[])))
+       GROUP BY w.user_id, c.distance_km
+       HAVING count(*) >= 2
+     ) found
+     JOIN users u ON u.id = found.user_id
      WHERE ${buildVisibleUserCondition('u', ':adminId')}
        AND NOT ${IS_MEMBER_SQL} AND NOT ${HAS_LEFT_SQL}
-     ORDER BY c.distance_km, u.id`,
-    {
-      clubId: club.id,
-      adminId,
-      ...buildRadiusBindings({ lat: club.lat, lon: club.lon, radiusKm }),
-    },
+     ORDER BY found.distance_km, u.id`,
+    { clubId, adminId, words, ...buildRadiusBindings({ lat, lon, radiusKm }) },
   );
 }
