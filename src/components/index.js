@@ -2,6 +2,7 @@ export { ActionTile } from './controls/ActionTile';
 export { Button } from './controls/Button';
 export { Chip } from './controls/Chip';
 export { ChipRow } from './controls/ChipRow';
+export { ConfirmedButton } from './controls/ConfirmedButton';
 export { DateStrip } from './controls/DateStrip';
 export { IconButton } from './controls/IconButton';
 export { Segments } from './controls/Segments';

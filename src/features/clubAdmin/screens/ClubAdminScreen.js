@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { useGetClubDashboardQuery } from '../../../api';
+import { IconButton, QueryState, Screen, Skeleton } from '../../../components';
+import { Dashboard } from '../components/Dashboard';
+
+export function ClubAdminScreen({ route, navigation }) {
+  const { clubId } = route.params;
+  const { t } = useTranslation('clubAdmin');
+  const dashboardQuery = useGetClubDashboardQuery({ id: clubId });
+
+  return (
+    <Screen
+      title={dashboardQuery.currentData?.name ?? t('title')}
+      onRefresh={dashboardQuery.refetch}
+      headerRight={
+        <IconButton
+          icon="cog-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('ClubSettings', { clubId })}
+        />
+      }
+    >
+      <QueryState query={dashboardQuery} skeleton={<Skeleton shape="detail" />}>
+        {(dashboard) => <Dashboard clubId={clubId} dashboard={dashboard} />}
+      </QueryState>
+    </Screen>
+  );
+}

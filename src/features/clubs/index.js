@@ -1,0 +1,2 @@
+export { useListClubsInfiniteQuery } from './api';
+export { ClubCover } from './components/ClubCover';

@@ -1,0 +1,1 @@
+export { useListMembersInfiniteQuery } from './api';
