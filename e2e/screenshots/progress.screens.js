@@ -1,4 +1,5 @@
 import { defineScreens } from '../support/defineScreens';
+import { createValidatedMatch } from '../support/resultData';
 
 const ALL_STATES = ['loading', 'error', 'offline', 'empty'];
 
@@ -9,7 +10,41 @@ function createScrollAction(textKey) {
       .evaluate((heading) => heading.scrollIntoView());
 }
 
+async function createPlayerWithOneMatch({ account: { login, locale }, createPlayer }) {
+  const city = 'Cuenca';
+  const creator = await createPlayer({ login, locale, displayName: 'Ana Soler', city });
+  if (creator.points === 0) {
+    await createValidatedMatch({
+      creator,
+      opponent: await createPlayer({ displayName: 'Bruno Gil', city }),
+    });
+    await creator.api.post('/me/trophies/seen', { codes: ['first_match'] });
+  }
+}
+
+function defineOneMatchScreen(name, appPath) {
+  async function createPath(context) {
+    await createPlayerWithOneMatch(context);
+    return appPath;
+  }
+  return { name, login: 'one-match', path: createPath };
+}
+
+/** Multiplies every count in the stats response, which turns 27 matches into 513. */
+async function showLongHistory({ page }) {
+  const multiplyCounts = (key, value) => (key.endsWith('Count') ? value * 19 : value);
+  await page.route('**/players/*/stats', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: JSON.parse(await response.text(), multiplyCounts) });
+  });
+  await page.goto('/stats');
+  await page.getByText('513', { exact: true }).waitFor();
+}
+
 defineScreens([
+  defineOneMatchScreen('stats-one-match', '/stats'),
+  defineOneMatchScreen('ranking-two-players', '/find?segment=ranking'),
+  { name: 'stats-long-history', path: '/stats', prepare: showLongHistory },
   { name: 'stats', path: '/stats', states: ALL_STATES },
   { name: 'stats-records', path: '/stats', prepare: createScrollAction('stats:situations.title') },
   { name: 'ranking', path: '/find?segment=ranking', states: ALL_STATES },

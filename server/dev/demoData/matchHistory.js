@@ -7,12 +7,25 @@ const HISTORY_DAY_COUNT = 330;
 const OTHER_MATCH_COUNT = 250;
 const PLACES = ['Club Las Encinas', 'Parque Norte', 'Academia Norte', 'Tenis El Prado'];
 const START_HOURS = [9, 10, 11, 18, 19, 20];
-const LEVEL_STRENGTHS = { amateur: 1, semi_pro: 2.5, pro: 6 };
+const LEVEL_STRENGTHS = { amateur: 1, semi_pro: 2, pro: 5 };
 
-// The indexes in demo.players of those who play every week, and so lead the ranking.
-const REGULAR_INDEXES = [1, 7, 10, 12, 14, 15, 24, 29];
-const REGULAR_WEIGHT = 6;
-const REGULAR_STRENGTH_FACTOR = 2;
+// How often a player plays, by index in demo.players; 1 for the others. Regulars also win more.
+const ACTIVITY_WEIGHTS = {
+  1: 4,
+  2: 2,
+  3: 2,
+  4: 2,
+  5: 2,
+  7: 5,
+  10: 6,
+  12: 6,
+  14: 6,
+  15: 5,
+  18: 3,
+  24: 4,
+  29: 7,
+  31: 3,
+};
 
 // The demo player's matches, oldest first: the opponent's index in demo.players, and the outcome.
 const OPPONENT_INDEXES = [
@@ -62,12 +75,9 @@ function generateDemoPlayerMatches(random, players) {
 }
 
 function generateOtherMatches(random, players) {
-  const regulars = REGULAR_INDEXES.map((index) => players[index]);
-  const pool = players
-    .slice(1)
-    .flatMap((player) => Array(regulars.includes(player) ? REGULAR_WEIGHT : 1).fill(player));
-  const getStrength = (player) =>
-    LEVEL_STRENGTHS[player.level] * (regulars.includes(player) ? REGULAR_STRENGTH_FACTOR : 1);
+  const getWeight = (player) => ACTIVITY_WEIGHTS[players.indexOf(player)] ?? 1;
+  const getStrength = (player) => LEVEL_STRENGTHS[player.level] * getWeight(player);
+  const pool = players.slice(1).flatMap((player) => Array(getWeight(player)).fill(player));
 
   return Array.from({ length: OTHER_MATCH_COUNT }, (_, matchIndex) => {
     const first = pool[matchIndex % pool.length];

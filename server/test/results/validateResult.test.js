@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { runWorker } from '../../src/jobs/worker.js';
+import { createServer } from '../../src/server.js';
 import { HOUR_MS } from '../../src/utils/dates.js';
 import { applyResponseTimeout } from '../../src/workflows/applyResponseTimeout.js';
 import { confirmResult } from '../../src/workflows/validateResult.js';
@@ -25,6 +27,7 @@ import {
 } from '../support/resultFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTestUser } from '../support/userFixtures.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const server = setUpTestServer();
 
@@ -121,6 +124,30 @@ test('validates a result and applies its points after 72 h with no response', as
   const { state, validationSource } = await fetchMatch(server, { user: creator, match });
   assert.deepEqual([state, validationSource], ['validated', 'timeout']);
   assert.deepEqual(await fetchPoints(server, [creator, opponent]), [10, 3]);
+});
+
+test('validates a result whose 72 h ended while no server was running', async () => {
+  server.clock.set(new Date(Date.now() - TIMEOUT_MS - HOUR_MS));
+  const { creator } = await createPendingMatch(server);
+  const { config, clock, logger, pushGateway } = server.context;
+  const restartedServer = createServer({
+    config,
+    clock,
+    logger,
+    createPushGateway: () => pushGateway,
+  });
+  const workerController = new AbortController();
+
+  await restartedServer.listen();
+  const workerExit = runWorker(restartedServer.context, workerController.signal);
+
+  try {
+    await waitUntil(async () => (await fetchBody(server, creator, '/me')).points === 10);
+  } finally {
+    workerController.abort();
+    await workerExit;
+    await restartedServer.close();
+  }
 });
 
 test('keeps a result pending until 72 h have passed', async () => {

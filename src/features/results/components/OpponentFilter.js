@@ -5,13 +5,19 @@ import { Chip, ChipRow, Column, SearchField, Text } from '../../../components';
 import { getPlayerName } from '../../../utils';
 import { useListOpponentsInfiniteQuery } from '../api';
 
-/** Chips for the most frequent opponents, and a name search for the others. */
-export function OpponentFilter({ opponentId, onChange }) {
+/**
+ * Chips for the most frequent opponents, and a name search for the others. `selectedOpponent`
+ * replaces the chips, because its own may be off screen or beyond the first page.
+ */
+export function OpponentFilter({ opponentId, selectedOpponent, onChange }) {
   const { t } = useTranslation('results');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [name, setName] = useState('');
   const { data, isFetching } = useListOpponentsInfiniteQuery({ name: name || undefined });
-  const opponents = getPagedItems(data);
+  const opponents =
+    selectedOpponent && !isSearchOpen
+      ? [selectedOpponent]
+      : getPagedItems(data).map(({ player }) => player);
 
   function toggleSearch() {
     setIsSearchOpen(!isSearchOpen);
@@ -37,10 +43,10 @@ export function OpponentFilter({ opponentId, onChange }) {
           isSelected={!opponentId}
           onPress={() => onChange(undefined)}
         />
-        {opponents.map(({ player, winCount, lossCount }) => (
+        {opponents.map((player) => (
           <Chip
             key={player.id}
-            label={`${getPlayerName(player)} · ${winCount}–${lossCount}`}
+            label={getPlayerName(player)}
             role="radio"
             isSelected={player.id === opponentId}
             onPress={() => onChange(player.id)}

@@ -57,7 +57,7 @@ function PlayerScoreRow({ match, player, onPress }) {
 
 function PointsTags({ match, players, points }) {
   return (
-    <Row isWrapping>
+    <Row isWrapping style={styles.tags}>
       {players.map((player) => (
         <Tag
           key={player.id}
@@ -89,4 +89,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
   button: { minHeight: sizes.touchTarget },
   name: { flexShrink: 1 },
+  tags: { paddingBottom: 6 },
 });

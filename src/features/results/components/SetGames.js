@@ -17,9 +17,15 @@ export function SetGames({ set, isCompact }) {
       >
         {set.a}
       </Text>
-      {isTiebreakSet(set) && !isWinner && (
-        <Text variant="small" color="textMuted">
-          {set.tbA}
+      {/* The winner's superscript is invisible: it gives both rows the same column width. */}
+      {isTiebreakSet(set) && (
+        <Text
+          aria-hidden={isWinner}
+          variant="small"
+          color="textMuted"
+          style={isWinner && styles.invisible}
+        >
+          {Math.min(set.tbA, set.tbB)}
         </Text>
       )}
     </View>
@@ -28,7 +34,8 @@ export function SetGames({ set, isCompact }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   cell: { flexDirection: 'row', alignItems: 'flex-start', minWidth: 38, paddingLeft: spacing.sm },
-  compactCell: { minWidth: 24, paddingLeft: spacing.xs },
+  compactCell: { minWidth: 22, paddingLeft: 6 },
+  invisible: { opacity: 0 },
   winnerGames: { fontFamily: fonts.extraBold },
   loserGames: { fontFamily: fonts.medium },
 }));

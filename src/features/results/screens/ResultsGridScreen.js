@@ -18,7 +18,7 @@ export function ResultsGridScreen({ route, navigation }) {
   const { t } = useTranslation('results');
   const opponentId = route.params?.opponentId;
   const resultsQuery = useListResultsInfiniteQuery({ opponentId });
-  const hasResults = getPagedItems(resultsQuery.currentData).length > 0;
+  const [firstResult] = getPagedItems(resultsQuery.currentData);
 
   function selectOpponent(selectedId) {
     navigation.setParams({ opponentId: selectedId });
@@ -37,7 +37,13 @@ export function ResultsGridScreen({ route, navigation }) {
   return (
     <Screen
       title={t('grid.title')}
-      subheader={<OpponentFilter opponentId={opponentId} onChange={selectOpponent} />}
+      subheader={
+        <OpponentFilter
+          opponentId={opponentId}
+          selectedOpponent={opponentId && firstResult?.opponent}
+          onChange={selectOpponent}
+        />
+      }
       isScrollable={false}
     >
       <PagedList
@@ -45,7 +51,7 @@ export function ResultsGridScreen({ route, navigation }) {
         query={resultsQuery}
         renderItem={renderResult}
         keyExtractor={getResultKey}
-        header={hasResults ? <ResultColumnHeadings /> : null}
+        header={firstResult && <ResultColumnHeadings />}
         skeleton={<Skeleton shape="rows" count={8} />}
         empty={emptyState}
         isGrouped
