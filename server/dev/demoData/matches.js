@@ -16,7 +16,7 @@ export async function seedMatches(context, { player, opponent, players, courts }
   const nextMatch = await sendInvitation(opponent, {
     opponentId: player.id,
     scheduledAt: getTime(2, 19),
-    courtId: courts?.[0].id,
+    courtId: courts[0].id,
     note: 'I’ll bring new balls.',
   });
   await acceptMatch(context, { user: player, matchId: nextMatch.id });

@@ -34,8 +34,11 @@ function buildInvitePage({ match, locale, now }) {
       ].filter(({ value }) => value),
       code: formatInviteCode(match.inviteCode),
       codeLabel: texts.labels.code,
-      codeHint: texts.codeHint,
-      expiry: texts.formatExpiry(formatDateTime(getInviteCodeExpiry(match), dateOptions)),
+      hints: [
+        texts.codeHint,
+        texts.formatExpiry(formatDateTime(getInviteCodeExpiry(match), dateOptions)),
+        texts.ownInviteHint,
+      ],
     },
   };
 }

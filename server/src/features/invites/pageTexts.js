@@ -6,6 +6,7 @@ export const INVITE_PAGE_TEXTS = {
     badge: 'Match invitation',
     labels: { when: 'When', where: 'Where', format: 'Format', note: 'Note', code: 'Invite code' },
     codeHint: 'New to Volea? Install the app and enter this code when you set up your profile.',
+    ownInviteHint: 'Is this your own invitation? Send this link to the friend you want to play.',
     problems: {
       unknown: {
         title: 'We can’t find this invitation',
@@ -39,6 +40,8 @@ export const INVITE_PAGE_TEXTS = {
       code: 'Código de invitación',
     },
     codeHint: '¿Aún no usas Volea? Instala la app y escribe este código al crear tu perfil.',
+    ownInviteHint:
+      '¿La invitación es tuya? Envía este enlace a la persona con la que quieres jugar.',
     problems: {
       unknown: {
         title: 'No encontramos esta invitación',

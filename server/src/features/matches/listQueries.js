@@ -10,10 +10,11 @@ const IS_UNANSWERED = `(m.state = 'invited' AND m.expires_at > :now)`;
 const IS_UPCOMING = `(m.state = 'accepted' AND m.scheduled_at > :now)`;
 const IS_PLAYED = `(m.state = 'accepted' AND m.scheduled_at <= :now)`;
 
-const buildHasProposalCondition = (userColumn) => `EXISTS (
-  SELECT 1 FROM match_proposals p
+// A scalar subquery, because the planner may answer EXISTS by hashing every pending proposal.
+const buildHasProposalCondition = (userColumn) => `((
+  SELECT p.${userColumn} FROM match_proposals p
   WHERE p.match_id = m.id AND p.state = 'pending' AND p.scheduled_at > :now
-    AND p.${userColumn} = :userId)`;
+) IS NOT DISTINCT FROM :userId)`;
 const HAS_RECEIVED_PROPOSAL = buildHasProposalCondition('recipient_id');
 const HAS_SENT_PROPOSAL = buildHasProposalCondition('proposed_by');
 

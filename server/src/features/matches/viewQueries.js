@@ -3,6 +3,10 @@ import { queryRows } from '../../database/query.js';
 import { buildPlayerSummarySql } from '../players/playerSummary.js';
 import { buildFriendCondition, buildNotBlockedCondition } from '../players/visibility.js';
 
+// LIMIT keeps each lateral subquery an index look-up per match, whatever the table's size.
+const PROPOSAL_SQL = `
+  SELECT * FROM match_proposals WHERE match_id = m.id AND state = 'pending' LIMIT 1`;
+
 // The viewer's other accepted match within 2 hours of the time that they are asked to accept.
 const CLASH_SQL = `
   SELECT other.id, other.scheduled_at
@@ -62,18 +66,23 @@ export async function queryMatchViews(
      FROM (${sourceSql}) m
      JOIN users creator ON creator.id = m.creator_id
      LEFT JOIN users opponent ON opponent.id = m.opponent_id
-     LEFT JOIN match_proposals proposal ON proposal.match_id = m.id AND proposal.state = 'pending'
+     LEFT JOIN LATERAL (${PROPOSAL_SQL}) proposal ON true
      LEFT JOIN LATERAL (${BOOKING_SQL}) booking ON true
      LEFT JOIN LATERAL (${CLASH_SQL}) clash ON true
      ORDER BY m.scheduled_at ${direction}, m.id ${direction}`,
     bindings,
   );
-  return rows.map((row) => ({ ...row, result: convertRow(row.result) }));
+  for (const row of rows) {
+    row.result = convertRow(row.result);
+  }
+  return rows;
 }
 
 export function listMatchViewsByIds(db, { matchIds, userId }) {
   return queryMatchViews(db, {
-    sourceSql: 'SELECT * FROM matches WHERE id = ANY(:matchIds)',
+    // The subquery hides the array's length, so PostgreSQL reuses one plan for every call.
+    sourceSql:
+      'SELECT * FROM matches WHERE id = ANY(ARRAY(SELECT unnest(CAST(:matchIds AS uuid[]))))',
     extraColumns: THIRD_PARTY_COLUMNS,
     bindings: { matchIds, userId },
   });
