@@ -5,7 +5,7 @@ import { isInPast } from '../matchDisplay';
 import { MatchActionButton } from './MatchActionButton';
 
 /** Decline and Accept, for an invitation or an open match that the user may accept. */
-export function AnswerButtons({ match, size }) {
+export function AnswerButtons({ match, size, onAccept }) {
   const { t } = useTranslation('matches');
   const buttonProps = { match, size, isFlexible: true };
 
@@ -24,6 +24,7 @@ export function AnswerButtons({ match, size }) {
       <MatchActionButton
         action="accept"
         label={getAcceptLabel()}
+        onSuccess={onAccept}
         variant={match.proposal ? 'secondary' : 'primary'}
         {...buttonProps}
       />

@@ -24,10 +24,12 @@ export function MatchCardActions({ match }) {
     );
   }
   if (isAllowed('accept')) {
+    // An open match reveals its place only once it is accepted.
+    const handleAccept = match.isOpen ? () => openScreen('MatchDetail') : undefined;
     return (
       <>
         {match.clash && <ClashWarning clash={match.clash} />}
-        <AnswerButtons match={match} size="medium" />
+        <AnswerButtons match={match} size="medium" onAccept={handleAccept} />
       </>
     );
   }

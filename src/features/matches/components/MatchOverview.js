@@ -17,6 +17,7 @@ export function MatchOverview({ match }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const status = getMatchStatus(match);
+  const isInvited = match.state === 'invited';
   const openProfile = (player) => navigation.push('PlayerProfile', { playerId: player.id });
 
   return (
@@ -41,8 +42,8 @@ export function MatchOverview({ match }) {
             <Divider />
             <ListRow
               leading={<OpponentAvatar isOpen={match.isOpen} />}
-              title={t('detail.noOpponent')}
-              subtitle={match.state === 'invited' && t('detail.firstToAccept')}
+              title={t(isInvited ? 'detail.noOpponent' : 'detail.neverAccepted')}
+              subtitle={isInvited && t('detail.firstToAccept')}
             />
           </>
         )}

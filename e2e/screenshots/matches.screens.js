@@ -1,0 +1,118 @@
+import { defineScreens } from '../support/defineScreens';
+import { getMatchTime, listMatches, sendInvitation } from '../support/matchData';
+
+const ALL_STATES = ['loading', 'error', 'offline', 'empty'];
+
+function createMatchPathResolver({ tab, isExpected = Boolean, suffix = '' }) {
+  return async ({ account }) =>
+    `/m/${(await listMatches(account, tab)).find(isExpected).id}${suffix}`;
+}
+
+function createInvitePathResolver(prepareMatch) {
+  return async ({ account, createPlayer, database }) => {
+    const creator = await createPlayer({ displayName: 'Pablo Serra', city: 'Soria' });
+    const [{ scheduledAt }] = await listMatches(account, 'upcoming');
+    const match = await sendInvitation(creator, { scheduledAt, note: 'Loser buys the drinks.' });
+    await prepareMatch?.({ creator, match, createPlayer, database });
+    return `/i/${match.inviteCode}`;
+  };
+}
+
+async function resolveChallengePath({ account }) {
+  const [nextMatch] = await listMatches(account, 'upcoming');
+  return `/schedule?opponentId=${nextMatch.creatorId}`;
+}
+
+async function resolveOwnInvitePath({ account }) {
+  const invitations = await listMatches(account, 'invitations');
+  return `/i/${invitations.find((match) => match.inviteCode).inviteCode}`;
+}
+
+async function resolveSignedOutInvitePath({ createPlayer }) {
+  const creator = await createPlayer({ displayName: 'Pablo Serra', city: 'Soria' });
+  return `/i/${(await sendInvitation(creator)).inviteCode}`;
+}
+
+const createButtonPress =
+  (labelKey) =>
+  ({ page, t }) =>
+    page.getByRole('button', { name: t(labelKey), exact: true }).click();
+
+defineScreens([
+  { name: 'matches-invitations', path: '/matches?tab=invitations', states: ['empty'] },
+  { name: 'matches-upcoming', path: '/matches?tab=upcoming', states: ALL_STATES },
+  { name: 'matches-past', path: '/matches?tab=past', states: ['empty'] },
+  { name: 'matches-open', path: '/open-matches', states: ['empty'] },
+  { name: 'schedule-challenge', path: resolveChallengePath },
+  { name: 'schedule-link', path: '/schedule', states: ALL_STATES },
+  { name: 'schedule-open', path: '/schedule?mode=open' },
+  { name: 'schedule-record', path: '/schedule?mode=record' },
+  {
+    name: 'schedule-other-time',
+    path: resolveChallengePath,
+    prepare: createButtonPress('matches:times.other'),
+  },
+  { name: 'schedule-search', path: '/schedule', prepare: createButtonPress('matches:search.open') },
+  {
+    name: 'match-upcoming',
+    path: createMatchPathResolver({ tab: 'upcoming' }),
+    states: ['loading', 'error', 'offline'],
+  },
+  {
+    name: 'match-cancel',
+    path: createMatchPathResolver({ tab: 'upcoming' }),
+    prepare: createButtonPress('matches:actions.cancelMatch.label'),
+  },
+  {
+    name: 'match-invitation',
+    path: createMatchPathResolver({
+      tab: 'invitations',
+      isExpected: (match) => match.allowedActions.includes('accept'),
+    }),
+  },
+  {
+    name: 'match-no-opponent',
+    path: createMatchPathResolver({ tab: 'invitations', isExpected: (match) => !match.opponent }),
+  },
+  {
+    name: 'match-proposal',
+    path: createMatchPathResolver({ tab: 'upcoming', isExpected: (match) => match.proposal }),
+  },
+  { name: 'match-propose', path: createMatchPathResolver({ tab: 'upcoming', suffix: '/propose' }) },
+  { name: 'match-unavailable', path: '/m/00000000-0000-4000-8000-000000000000' },
+  {
+    name: 'invite-link',
+    path: createMatchPathResolver({
+      tab: 'invitations',
+      isExpected: (match) => match.inviteUrl,
+      suffix: '/invite',
+    }),
+  },
+  { name: 'invite-received', path: createInvitePathResolver(), states: ['loading', 'error'] },
+  { name: 'invite-signed-out', login: null, path: resolveSignedOutInvitePath },
+  { name: 'invite-own', path: resolveOwnInvitePath },
+  { name: 'invite-unknown', path: '/i/0000000000' },
+  {
+    name: 'invite-cancelled',
+    path: createInvitePathResolver(({ creator, match }) =>
+      creator.api.post(`/matches/${match.id}/cancel`),
+    ),
+  },
+  {
+    name: 'invite-used',
+    path: createInvitePathResolver(async ({ match, createPlayer }) => {
+      const opponent = await createPlayer({ displayName: 'Sara Mena', city: 'Soria' });
+      await opponent.api.post(`/invites/${match.inviteCode}/accept`);
+    }),
+  },
+  {
+    name: 'invite-expired',
+    path: createInvitePathResolver(({ match, database }) =>
+      database.query('UPDATE matches SET expires_at = $1 WHERE id = $2', [
+        getMatchTime(-1),
+        match.id,
+      ]),
+    ),
+  },
+  { name: 'invite-enter-code', path: '/enter-code' },
+]);
