@@ -1,7 +1,12 @@
 import { openTab } from './support/appActions';
 import { createClubWithCourt } from './support/bookingData';
 import { expect, test } from './support/fixtures';
-import { expectVisibleText, pressButton, waitForNotification } from './support/matchActions';
+import {
+  expectVisibleText,
+  grantNotificationPermission,
+  pressButton,
+  waitForNotification,
+} from './support/matchActions';
 import { createAcceptedMatch, listMatches, sendInvitation } from './support/matchData';
 
 let ana;
@@ -30,6 +35,7 @@ test("a challenge from a profile reaches the opponent's screen and notifies them
 }) => {
   const opponentPage = await openApp(bruno, '/matches?tab=invitations');
   await expectVisibleText(opponentPage, 'No invitations right now');
+  await grantNotificationPermission(opponentPage);
   const page = await openApp(ana, `/players/${bruno.id}`);
 
   await pressButton(page, 'Challenge');
@@ -52,6 +58,7 @@ test("accepting on Home updates the creator's screen with no refresh", async ({ 
 test('accepts in one tap from the notification', async ({ openApp }) => {
   const page = await openApp(bruno, '/matches');
   await expectVisibleText(page, 'The court is all yours');
+  await grantNotificationPermission(page);
   await sendInvitation(ana, { opponentId: bruno.id });
   const notification = await waitForNotification(page);
 

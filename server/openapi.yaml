@@ -4076,15 +4076,15 @@ components:
           type: object
           nullable: true
           required:
-            - clubId
             - clubName
             - courtName
+            - timeZone
             - start
             - end
             - isMadeWithMatch
           properties:
-            clubId:
-              $ref: '#/components/schemas/Id'
+            timeZone:
+              type: string
             clubName:
               type: string
             courtName:
@@ -4181,6 +4181,7 @@ components:
       required:
         - start
         - end
+        - timeZone
         - clubName
         - courtName
         - surface
@@ -4193,6 +4194,8 @@ components:
           $ref: '#/components/schemas/Instant'
         end:
           $ref: '#/components/schemas/Instant'
+        timeZone:
+          type: string
         clubName:
           type: string
         courtName:

@@ -9,6 +9,12 @@ export function expectVisibleText(page, text) {
   return expect(page.getByText(text, { exact: true }).filter({ visible: true })).toBeVisible();
 }
 
+export function grantNotificationPermission(page) {
+  return page.evaluate(() => {
+    window.notificationCenter.permission = 'granted';
+  });
+}
+
 /** Waits until the app has displayed a notification, and returns the first. */
 export async function waitForNotification(page) {
   const handle = await page.waitForFunction(() => window.notificationCenter.displayed[0]);

@@ -365,9 +365,9 @@ components:
         booking:
           type: object
           nullable: true
-          required: [clubId, clubName, courtName, start, end, isMadeWithMatch]
+          required: [clubName, courtName, timeZone, start, end, isMadeWithMatch]
           properties:
-            clubId: { $ref: '#/components/schemas/Id' }
+            timeZone: { type: string }
             clubName: { type: string }
             courtName: { type: string }
             start: { $ref: '#/components/schemas/Instant' }
@@ -417,12 +417,13 @@ components:
     CourtOption:
       description: A free slot (`courtId`) or one of my bookings with no match (`bookingId`).
       type: object
-      required: [start, end, clubName, courtName, surface]
+      required: [start, end, timeZone, clubName, courtName, surface]
       properties:
         courtId: { $ref: '#/components/schemas/Id' }
         bookingId: { $ref: '#/components/schemas/Id' }
         start: { $ref: '#/components/schemas/Instant' }
         end: { $ref: '#/components/schemas/Instant' }
+        timeZone: { type: string }
         clubName: { type: string }
         courtName: { type: string }
         surface: { $ref: '#/components/schemas/MatchSurface' }

@@ -157,6 +157,14 @@ describe('courts of a club member', () => {
   });
 });
 
+for (const scheduledAt of ['0001-01-01T00:00:00Z', '9999-12-31T23:59:59Z']) {
+  test(`GET /match-courts returns 422 for scheduledAt ${scheduledAt}`, async () => {
+    const { member } = await createTestClubWithCourt(server);
+
+    await server.requestAs(member).get('/match-courts').query({ scheduledAt }).expect(422);
+  });
+}
+
 describe('GET /match-opponents', () => {
   async function fetchOpponentNames(user, query) {
     const { body } = await server.requestAs(user).get('/match-opponents').query(query).expect(200);

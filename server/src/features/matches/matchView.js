@@ -95,7 +95,7 @@ function toProposal(row) {
 function toBooking(row) {
   return (
     row.bookingId && {
-      clubId: row.clubId,
+      timeZone: row.timeZone,
       clubName: row.clubName,
       courtName: row.courtName,
       start: row.bookingStart,

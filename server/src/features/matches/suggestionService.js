@@ -3,6 +3,7 @@ import { listCourtOptions } from '../bookings/service.js';
 import { toPlayerSummary } from '../players/playerSummary.js';
 import { getVisibleUser, listPlayers } from '../players/service.js';
 import { listNextFreeTimes } from '../profile/availability.js';
+import { assertValidMatchTime } from './invitationRules.js';
 import { MATCH_DURATION_MS, selectAvailability, selectSuggestedTimes } from './suggestedTimes.js';
 import {
   listBusyTimes,
@@ -22,8 +23,8 @@ function removeDuplicates(items, getKey) {
   );
 }
 
-function toBookingOption({ id, start, end, clubName, courtName, surface }) {
-  return { bookingId: id, start, end, clubName, courtName, surface };
+function toBookingOption({ id, start, end, timeZone, clubName, courtName, surface }) {
+  return { bookingId: id, start, end, timeZone, clubName, courtName, surface };
 }
 
 async function listTimesToAvoid({ db, clock }, { userId, opponentId }) {
@@ -85,6 +86,7 @@ export async function getMatchSuggestions(context, { user, opponentId }) {
 
 /** Lists, for each of the user's clubs, the free slot nearest to `scheduledAt` within an hour. */
 export async function listMatchCourts(context, { user, scheduledAt }) {
+  assertValidMatchTime({ scheduledAt, now: context.clock.now(), isPastAllowed: true });
   const { freeSlots } = await listCourtOptions(context, {
     userId: user.id,
     from: addMilliseconds(scheduledAt, -HOUR_MS),

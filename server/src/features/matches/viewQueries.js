@@ -22,7 +22,7 @@ const CLASH_SQL = `
   LIMIT 1`;
 
 const BOOKING_SQL = `
-  SELECT b.club_id, club.name AS club_name, court.name AS court_name, b.is_made_with_match,
+  SELECT club.time_zone, club.name AS club_name, court.name AS court_name, b.is_made_with_match,
     b.starts_at AS booking_start, b.ends_at AS booking_end, court.surface AS court_surface
   FROM bookings b
   JOIN courts court ON court.id = b.court_id

@@ -1,13 +1,21 @@
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, SectionLabel, TextField } from '../../../components';
-import { formatDate, formatTime, formatTimeRange, joinDetails } from '../../../utils';
+import {
+  formatDate,
+  formatTime,
+  formatTimeRange,
+  formatZoneLabel,
+  joinDetails,
+} from '../../../utils';
 import { MAX_PLACE_LENGTH } from '../matchLimits';
 import { getCourtKey, isCourtUsableAt, NO_COURT } from './matchDraft';
 
 export function PlaceSection({ draft, lastPlace }) {
   const { t } = useTranslation('matches');
   const { form, courts, court: selectedCourt, scheduledAt } = draft;
+  const { errors } = useFormState({ control: form.control, name: 'place' });
   const changeField = (name, value) => form.setValue(name, value, { shouldDirty: true });
   const selectNoCourt = () => changeField('courtKey', NO_COURT);
 
@@ -18,13 +26,15 @@ export function PlaceSection({ draft, lastPlace }) {
     }
   }
 
-  function describeCourt({ bookingId, start, end }) {
-    return bookingId
+  function describeCourt({ bookingId, start, end, timeZone }) {
+    const options = { timeZone, isInline: true };
+    const description = bookingId
       ? t('place.myBooking', {
-          date: formatDate(start, { isInline: true }),
-          timeRange: formatTimeRange(start, end),
+          date: formatDate(start, options),
+          timeRange: formatTimeRange(start, end, options),
         })
-      : t('place.freeCourt', { time: formatTime(start) });
+      : t('place.freeCourt', { time: formatTime(start, options) });
+    return joinDetails(description, formatZoneLabel(start, options));
   }
 
   return (
@@ -53,7 +63,7 @@ export function PlaceSection({ draft, lastPlace }) {
           />
         </ListGroup>
       )}
-      {!selectedCourt && (
+      {(!selectedCourt || errors.place) && (
         <TextField
           control={form.control}
           name="place"

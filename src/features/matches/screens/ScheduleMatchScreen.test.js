@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createProblemResponse, createTestUser, renderWithProviders } from '../../../../test';
 import {
@@ -9,7 +9,7 @@ import {
   MARCOS,
   SUGGESTED_TIMES,
 } from '../../../../test/fixtures/matches';
-import { formatDateTime } from '../../../utils';
+import { createMoment, formatDateTime } from '../../../utils';
 import { ScheduleMatchScreen } from './ScheduleMatchScreen';
 
 const ELENA = { ...MARCOS, id: 'user-elena', displayName: 'Elena Soto' };
@@ -51,6 +51,13 @@ async function pressSend() {
 
 async function selectOption(name) {
   await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function pickOtherTime(instant) {
+  await userEvent.press(await screen.findByRole('button', { name: 'Other time' }));
+  await userEvent.press(screen.getByRole('button', { name: /^Other time: date/ }));
+  fireEvent(await screen.findByTestId('date-time-picker'), 'change', new Date(instant));
+  await userEvent.press(screen.getByRole('button', { name: 'Done' }));
 }
 
 test('sends the suggested time, place and format with one press', async () => {
@@ -157,6 +164,15 @@ test('offers no Send button for an open match when the user has no coordinates',
   expect(screen.queryByRole('button', { name: /^Send/ })).toBeNull();
 });
 
+test('refuses a past time for an open match beside the field', async () => {
+  await renderScreen({ params: { mode: 'open' } });
+  await pickOtherTime(createMoment().subtract(1, 'day'));
+
+  await pressSend();
+
+  expect(await screen.findByText('Choose a time from now up to a year ahead.')).toBeOnTheScreen();
+});
+
 describe('courts', () => {
   const freeCourts = [createTestCourtOption({ courtId: 'court-2', start: SECOND_TIME })];
 
@@ -166,6 +182,16 @@ describe('courts', () => {
     const { body } = await sendInvitation();
 
     expect(body).toMatchObject({ courtId: 'court-2', scheduledAt: SECOND_TIME });
+  });
+
+  test('books a court that is free at another time', async () => {
+    const start = createMoment().add(10, 'days').startOf('hour').toISOString();
+    const items = [createTestCourtOption({ courtId: 'court-5', start })];
+    const { sendInvitation } = await renderScreen({ responses: { listMatchCourts: { items } } });
+
+    await pickOtherTime(start);
+
+    expect((await sendInvitation()).body).toMatchObject({ courtId: 'court-5', scheduledAt: start });
   });
 
   test('books no court after "Somewhere else"', async () => {
