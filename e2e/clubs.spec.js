@@ -1,17 +1,18 @@
 import { createClub } from './support/clubData';
-import { clickAndConfirm, clickButton } from './support/clubActions';
+import { pressAndConfirm } from './support/clubActions';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/matchActions';
 import { chooseCity } from './support/profileActions';
 
 const UUID_PATTERN = /[0-9a-f-]{36}/;
 
 async function requestClubAccess(page) {
-  await clickButton(page, 'Request club access');
+  await pressButton(page, 'Request club access');
   await page.getByRole('textbox', { name: 'Club name' }).fill('Tenis Sur');
   await chooseCity(page, 'Getafe');
   await page.getByRole('textbox', { name: 'Your role' }).fill('Secretary');
   await page.getByRole('textbox', { name: 'Email or phone' }).fill('600 111 222');
-  await clickButton(page, 'Send request');
+  await pressButton(page, 'Send request');
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
 }
 
@@ -26,20 +27,20 @@ test('a request approved in the console leads to adding and removing a member', 
 
   const [requestId] = (await runOperator('list-club-requests')).match(UUID_PATTERN);
   await runOperator('approve-club-request', requestId);
-  await clickButton(page, 'Club admin');
+  await pressButton(page, 'Club admin');
 
-  await clickButton(page, 'Register members');
+  await pressButton(page, 'Register members');
   await page.getByRole('searchbox').fill('munoz alvaro');
   await page.getByRole('checkbox', { name: /Álvaro Muñoz/ }).click();
-  await clickButton(page, 'Add 1 member');
+  await pressButton(page, 'Add 1 member');
   await expect(page.getByText('1 member added')).toBeVisible();
   const playerPage = await openApp(player, '/clubs');
   await expect(playerPage.getByRole('button', { name: 'Tenis Sur', exact: true })).toBeVisible();
 
-  await clickButton(page, 'Back');
-  await clickButton(page, /^Members/);
-  await clickButton(page, /Álvaro Muñoz/);
-  await clickAndConfirm(page, 'Remove from club');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Members/);
+  await pressButton(page, /Álvaro Muñoz/);
+  await pressAndConfirm(page, 'Remove from club');
   await expect(page.getByRole('tab', { name: 'Members 1' })).toBeVisible();
   await expect(playerPage.getByText('Find your home court')).toBeVisible();
 });
@@ -56,9 +57,9 @@ test('a rejected requester reads the reason and asks again', async ({
   await runOperator('reject-club-request', requestId, '--reason', 'That number does not answer.');
   await expect(page.getByText('That number does not answer.')).toBeVisible();
 
-  await clickButton(page, 'Ask again');
+  await pressButton(page, 'Ask again');
   await page.getByRole('textbox', { name: 'Email or phone' }).fill('eva@example.com');
-  await clickButton(page, 'Send request');
+  await pressButton(page, 'Send request');
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
 });
 
@@ -66,9 +67,9 @@ test('an admin renames the club', async ({ createPlayer, openApp, runOperator })
   const club = await createClub({ createPlayer, runOperator });
   const page = await openApp(club.admin, `/clubs/${club.id}/admin`);
 
-  await clickButton(page, 'Club settings');
+  await pressButton(page, 'Club settings');
   await page.getByRole('textbox', { name: 'Club name' }).fill('Real Club Encinas');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('heading', { name: 'Real Club Encinas' })).toBeVisible();
 });
@@ -78,8 +79,8 @@ test('a member leaves the club', async ({ createPlayer, openApp, runOperator }) 
   await createClub({ createPlayer, runOperator }, { members: [member] });
   const page = await openApp(member, '/clubs');
 
-  await clickButton(page, 'Club Las Encinas');
-  await clickAndConfirm(page, 'Leave club');
+  await pressButton(page, 'Club Las Encinas');
+  await pressAndConfirm(page, 'Leave club');
 
   await expect(page.getByText('Find your home court')).toBeVisible();
 });

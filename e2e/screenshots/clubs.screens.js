@@ -33,6 +33,10 @@ function createInvitePathResolver(codeSql) {
   return async ({ database }) => `/c/${(await database.query(codeSql)).rows[0].code}`;
 }
 
+const resolvePersonalInvitePath = createInvitePathResolver(
+  "SELECT code FROM club_invitations WHERE member_number = '0141'",
+);
+
 /** The last demo player has a club request. */
 function defineRequestScreen(state) {
   return {
@@ -90,9 +94,7 @@ defineScreens([
   {
     name: 'clubs-invite-personal',
     login: 'demo-7',
-    path: createInvitePathResolver(
-      "SELECT code FROM club_invitations WHERE member_number = '0141'",
-    ),
+    path: resolvePersonalInvitePath,
     states: ['loading', 'error'],
   },
   {
@@ -110,6 +112,13 @@ defineScreens([
     name: 'clubs-invite-requested',
     login: 'demo-13',
     path: createInvitePathResolver("SELECT join_code AS code FROM clubs WHERE city = 'Madrid'"),
+  },
+  {
+    name: 'clubs-invite-page',
+    login: null,
+    prepare: async ({ page, apiUrl, database }) => {
+      await page.goto(`${apiUrl}${await resolvePersonalInvitePath({ database })}`);
+    },
   },
   defineAdminScreen('clubs-admin', '/admin', { states: QUERY_STATES }),
   defineAdminScreen('clubs-settings', '/settings'),

@@ -1,9 +1,7 @@
-export function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './matchActions';
 
-/** Clicks a button, and then the button with the same name in its confirmation sheet. */
-export async function clickAndConfirm(page, name) {
-  await clickButton(page, name);
-  await clickButton(page.getByRole('dialog'), name);
+/** Presses a button, and then the button with the same name in its confirmation sheet. */
+export async function pressAndConfirm(page, name) {
+  await pressButton(page, name);
+  await pressButton(page.getByRole('dialog'), name);
 }

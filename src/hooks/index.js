@@ -3,5 +3,6 @@ export { useIdempotencyKey } from './useIdempotencyKey';
 export { useIsOffline } from './useIsOffline';
 export { useOpenTab } from './useOpenTab';
 export { usePendingLink, useSetPendingLink } from './usePendingLink';
+export { useScreenRefresh } from './useScreenRefresh';
 export { SocketContext, useSocket, useSocketEvent } from './useSocket';
 export { useSubmit } from './useSubmit';

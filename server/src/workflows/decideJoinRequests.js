@@ -4,7 +4,11 @@ import {
   findJoinRequest,
   listAllJoinRequests,
 } from '../features/clubInvites/joinRequestQueries.js';
-import { notifyClubChange, publishAdminUpdate } from '../features/clubs/clubNotification.js';
+import {
+  markClubChangeRead,
+  notifyClubChange,
+  publishAdminUpdate,
+} from '../features/clubs/clubNotification.js';
 import { runAsClubAdmin } from '../features/clubs/service.js';
 import { findExclusiveMatches } from '../features/members/nameMatching.js';
 import { createProblem } from '../problems/index.js';
@@ -29,7 +33,11 @@ async function rejectJoinRequests(context, { club, joinRequests }) {
   await publishAdminUpdate(context, { clubId: club.id });
 }
 
-const HANDLERS_BY_DECISION = { approve: approveJoinRequests, reject: rejectJoinRequests };
+async function applyDecision(context, { decision, club, adminId, joinRequests }) {
+  const decideRequests = decision === 'approve' ? approveJoinRequests : rejectJoinRequests;
+  await decideRequests(context, { club, adminId, joinRequests });
+  await markClubChangeRead(context, { userId: adminId, type: 'joinRequested', clubId: club.id });
+}
 
 function listMatchingIds(joinRequest) {
   return joinRequest.matchingInvitations.map((invitation) => invitation.id);
@@ -48,7 +56,7 @@ export function decideJoinRequest(outerContext, params) {
       throw createProblem('INVITATION_NOT_MATCHING');
     }
     const joinRequests = [{ ...joinRequest, invitationId }];
-    await HANDLERS_BY_DECISION[decision](context, { club, adminId, joinRequests });
+    await applyDecision(context, { decision, club, adminId, joinRequests });
   });
 }
 
@@ -59,7 +67,7 @@ export function decideAllJoinRequests(outerContext, { clubId, adminId, decision,
     const joinRequests = allJoinRequests
       .map((joinRequest, index) => ({ ...joinRequest, invitationId: invitationIds[index] }))
       .filter((joinRequest) => joinRequest.createdAt <= new Date(createdUntil));
-    await HANDLERS_BY_DECISION[decision](context, { club, adminId, joinRequests });
+    await applyDecision(context, { decision, club, adminId, joinRequests });
     return { decidedCount: joinRequests.length };
   });
 }

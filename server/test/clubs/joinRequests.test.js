@@ -62,6 +62,12 @@ test('only the first request in the queue notifies the admin', async () => {
   ]);
 });
 
+test("a decision marks the admin's notification as read", async () => {
+  await decideRequest({ decision: 'approve' }).expect(204);
+  const { body } = await adminAgent.get('/home').expect(200);
+  assert.equal(body.unreadNotificationCount, 0);
+});
+
 test('the request search matches the name of the player', async () => {
   await createTestJoinRequest(server, { club, displayName: 'Eva Paz' });
   const joinRequests = await listItems('join-requests', { name: 'munoz' });

@@ -1,6 +1,6 @@
 import { publishEvent } from '../../realtime/publishEvent.js';
 import { listAdminIds } from '../members/queries.js';
-import { notifyUsers } from '../notifications/service.js';
+import { markSubjectNotificationsRead, notifyUsers } from '../notifications/service.js';
 
 const CLUB_UPDATE_EVENT = 'club:update';
 
@@ -21,9 +21,16 @@ export async function notifyClubChange(context, { userIds, type, actorId, club }
   if (userIds.length === 0) {
     return;
   }
-  const data = { clubId: club.id, clubName: club.name };
+  const data = { clubId: club.id, clubName: club.name, change: type };
   await notifyUsers(context, { userIds, type, actorId, data });
   publishEvent(context, { userIds, event: CLUB_UPDATE_EVENT, payload: { clubId: club.id } });
+}
+
+export function markClubChangeRead(context, { userId, type, clubId }) {
+  return markSubjectNotificationsRead(context, {
+    userIds: [userId],
+    data: { clubId, change: type },
+  });
 }
 
 /** Refreshes the open screens of a club's admins. */

@@ -10,6 +10,7 @@ import {
   Skeleton,
   Text,
 } from '../../../components';
+import { useScreenRefresh } from '../../../hooks';
 import { formatDate } from '../../../utils';
 import { ClubCourtsSection } from '../../bookings';
 import { ClubEventsSection } from '../../events';
@@ -21,6 +22,7 @@ export function ClubDetailScreen({ route, navigation }) {
   const { clubId } = route.params;
   const { t } = useTranslation('clubs');
   const clubQuery = useGetClubQuery({ id: clubId });
+  const refreshScreen = useScreenRefresh(clubQuery, ['Courts', 'Events']);
   const club = clubQuery.currentData;
   const roleLabel = t(club?.isAdmin ? 'role.admin' : 'role.member');
 
@@ -30,7 +32,7 @@ export function ClubDetailScreen({ route, navigation }) {
       surface={getCoverSurface(clubId)}
       hasBall
       coverContent={club && <ClubHeading badge={roleLabel} name={club.name} />}
-      onRefresh={clubQuery.refetch}
+      onRefresh={refreshScreen}
       footer={
         club && (
           <Button

@@ -8,7 +8,9 @@ import {
   PagedList,
   Screen,
   SectionHeader,
+  useRefreshControl,
 } from '../../../components';
+import { useScreenRefresh } from '../../../hooks';
 import { MyBookingsSection } from '../../bookings';
 import { useListClubsInfiniteQuery } from '../api';
 import { ClubCard } from '../components/ClubCard';
@@ -21,6 +23,7 @@ function renderClub({ item }) {
 export function ClubsScreen({ navigation }) {
   const { t } = useTranslation('clubs');
   const clubsQuery = useListClubsInfiniteQuery();
+  const refreshControl = useRefreshControl(useScreenRefresh(clubsQuery, ['Clubs', 'Bookings']));
   const hasClubs = getPagedItems(clubsQuery.data).length > 0;
 
   function openCodeEntry() {
@@ -35,6 +38,7 @@ export function ClubsScreen({ navigation }) {
     <Screen variant="tab" title={t('list.title')} isScrollable={false}>
       <PagedList
         query={clubsQuery}
+        refreshControl={refreshControl}
         renderItem={renderClub}
         header={
           <>

@@ -100,6 +100,8 @@ export function RegisterMembersScreen({ route, navigation }) {
       <PagedList
         query={candidatesQuery}
         isGrouped
+        // A refresh control that came with the first search would remount the search field.
+        refreshControl={undefined}
         renderItem={renderCandidate}
         header={
           <>
