@@ -16,6 +16,8 @@ export async function up(knex) {
       has_own_location boolean NOT NULL DEFAULT false,
       lat double precision NOT NULL,
       lon double precision NOT NULL,
+      -- The 1° square that holds the event, numbered as in listGridCells.
+      grid_cell integer GENERATED ALWAYS AS (floor(lat) * 1000 + floor(lon)) STORED,
       own_address text NOT NULL DEFAULT '',
       signup_url text,
       is_cancelled boolean NOT NULL DEFAULT false,
@@ -23,7 +25,10 @@ export async function up(knex) {
       created_at timestamptz NOT NULL,
       UNIQUE (club_id, idempotency_key)
     );
-    CREATE INDEX events_nearby_index ON events USING gist (listed_until, lat, lon);
+    CREATE INDEX events_cell_start_index ON events (grid_cell, starts_at, id);
+    CREATE INDEX events_cell_listed_index ON events (grid_cell, listed_until);
+    CREATE INDEX events_running_index ON events
+      USING gist (grid_cell, tstzrange(starts_at, listed_until));
     CREATE INDEX events_club_start_index ON events (club_id, starts_at, id);
     CREATE INDEX events_club_listed_index ON events (club_id, listed_until);
     CREATE INDEX clubs_map_index ON clubs (lat, lon);

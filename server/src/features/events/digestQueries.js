@@ -1,6 +1,11 @@
 import { queryRows } from '../../database/query.js';
 import { buildRadiusBindings, buildWithinRadiusCondition } from '../../utils/geo.js';
-import { buildViewerBindings, SUMMARY_COLUMNS_SQL } from './eventSql.js';
+import {
+  buildAreaBindings,
+  buildViewerBindings,
+  IS_IN_AREA_SQL,
+  SUMMARY_COLUMNS_SQL,
+} from './eventSql.js';
 
 export function listCitiesWithPlayers(db, { lat, lon, radiusKm }) {
   return queryRows(
@@ -19,14 +24,14 @@ export function listEventsCreatedBetween(db, { lat, lon, radiusKm, start, end, n
     `SELECT ${SUMMARY_COLUMNS_SQL}
      FROM events e JOIN clubs c ON c.id = e.club_id
      WHERE e.created_at >= :start AND e.created_at < :end
-       AND e.listed_until > :now AND NOT e.is_cancelled AND ${buildWithinRadiusCondition('e')}
+       AND e.listed_until > :now AND NOT e.is_cancelled AND ${IS_IN_AREA_SQL}
      ORDER BY e.starts_at, e.id`,
     {
       start,
       end,
       now,
       ...buildViewerBindings({ lat, lon }),
-      ...buildRadiusBindings({ lat, lon, radiusKm }),
+      ...buildAreaBindings({ lat, lon, radiusKm }),
     },
   );
 }

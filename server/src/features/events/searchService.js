@@ -3,7 +3,12 @@ import { normalizeSearchText } from '../../utils/text.js';
 import { parseCoordinates } from './eventInput.js';
 import { toEventSummary } from './eventResponses.js';
 import { calculateDayRange } from './eventTimes.js';
-import { findNearestEventLocation, listClubsInRadius, searchEvents } from './searchQueries.js';
+import {
+  findNearestEventLocation,
+  listClubsInRadius,
+  searchNearbyEvents,
+  searchSavedEvents,
+} from './searchQueries.js';
 
 const HOME_EVENT_COUNT = 3;
 const MAX_MAP_EVENTS = 200;
@@ -33,7 +38,8 @@ export async function listEvents(context, { user, filters, cursor, limit }) {
   if (!search.hasCoordinates && !search.isSavedOnly) {
     return { items: [], nextCursor: null };
   }
-  return buildPage(await searchEvents(context.db, { search, after, limit: limit + 1 }), {
+  const searchEvents = search.isSavedOnly ? searchSavedEvents : searchNearbyEvents;
+  return buildPage(await searchEvents(context.db, { ...search, after, limit: limit + 1 }), {
     limit,
     getCursorValues: (event) => [event.startsAt, event.id],
     mapRow: (event) => toEventSummary(event, search.now),
@@ -48,9 +54,7 @@ export async function loadHomeSections(context, { user }) {
 export async function getNearestEvent(context, { user, filters }) {
   const search = buildSearch(context, { user, filters });
   for (const radiusKm of search.hasCoordinates ? NEAREST_EVENT_RADII_KM : []) {
-    const location = await findNearestEventLocation(context.db, {
-      search: { ...search, radiusKm },
-    });
+    const location = await findNearestEventLocation(context.db, { ...search, radiusKm });
     if (location) {
       return { location };
     }
