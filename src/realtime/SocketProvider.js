@@ -10,6 +10,8 @@ const CONNECTION_LOSS_EVENTS = ['connect_error', 'disconnect'];
 const MAX_RECONNECTION_DELAY_MS = 10_000;
 const SOCKET_OPTIONS = {
   transports: ['websocket'],
+  // A connection that closes silently during the handshake is retried only after this timeout.
+  timeout: 8_000,
   reconnectionDelay: 1_000,
   reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
 };
