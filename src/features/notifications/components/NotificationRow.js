@@ -39,6 +39,7 @@ function ActionButton({ action, isPrimary, onDone }) {
     <Button
       label={action.title}
       size="medium"
+      isFlexible
       variant={isPrimary ? 'primary' : 'secondary'}
       isPending={isPending}
       onPress={submit}
@@ -87,7 +88,7 @@ export function NotificationRow({ notification, isUnread }) {
         </Column>
       </Touchable>
       {actions.length > 0 && (
-        <Row isWrapping style={styles.actions}>
+        <Row style={styles.actions}>
           {actions.map((action, index) => (
             <ActionButton
               key={action.path}
