@@ -77,7 +77,7 @@ test.describe('a member with 2 future bookings who confirms a third', () => {
 
   test('gets the slot after cancelling one from the limit message', async () => {
     await page.getByRole('button', { name: /^Cancel the booking of .*17:00/ }).click();
-    await page.getByRole('button', { name: 'Cancel booking' }).click();
+    await page.getByRole('button', { name: 'Yes, cancel it' }).click();
     await confirmBooking(page);
 
     await expect(page.getByRole('dialog', { name: 'Court booked' })).toContainText('10:00–11:00');
@@ -116,8 +116,8 @@ test('cancelling in My bookings removes the booking and its reminder', async ({
   const page = await openApp(ana, '/bookings');
   await expect.poll(() => listReminderTimes(page)).toHaveLength(1);
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Cancel booking' }).click();
+  await page.getByRole('button', { name: 'Yes, cancel it' }).click();
 
   await expect(page.getByRole('heading', { name: 'No court booked' })).toBeVisible();
   await expect.poll(() => listReminderTimes(page)).toEqual([]);

@@ -1,6 +1,7 @@
 import { selectTomorrow } from './support/bookingActions';
 import { bookTomorrow, createClubWithCourt, getTomorrowAt } from './support/bookingData';
 import { expect, test as baseTest } from './support/fixtures';
+import { pressButton } from './support/matchActions';
 
 const test = baseTest.extend({
   /** A club whose `member` holds tomorrow's 09:00 slot. */
@@ -13,10 +14,6 @@ const test = baseTest.extend({
     await use({ member, club, court, openAsAdmin });
   },
 });
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 test('an admin adds a court', async ({ scenario }) => {
   const page = await scenario.openAsAdmin('courts');

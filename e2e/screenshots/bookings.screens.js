@@ -76,7 +76,7 @@ defineScreens([
   {
     name: 'bookings-cancel',
     path: '/bookings',
-    prepare: ({ page, t }) => pressButton(page, t('common:actions.cancel')),
+    prepare: ({ page, t }) => pressButton(page, t('bookings:cancel.action')),
   },
   { name: 'courts-list', ...COURTS, states: QUERY_STATES },
   { name: 'courts-add', login: 'admin', path: buildClubPath('courts/edit') },

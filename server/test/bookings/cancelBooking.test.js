@@ -94,6 +94,16 @@ test("notifies the member of the admin's reason", async () => {
   assert.equal(payload.body, 'Tue 8 Jan, 10:00 · Club Las Encinas · Court 1 · Rain');
 });
 
+test("labels the club's time in a notification to a member in another time zone", async () => {
+  const { member, admin, booking } = await createTestClubWithBooking(server);
+  await server.db('users').where({ id: member.id }).update({ timeZone: 'Atlantic/Canary' });
+
+  await requestCancellation(server, { booking, user: admin, reason: 'Rain' }).expect(200);
+  await server.runDueJobs();
+
+  assert.match(server.pushes[0].payload.body, /^Tue 8 Jan, 10:00 \(local time\)/);
+});
+
 test('cancelFutureBookings keeps a booking that has started', async () => {
   const { club, court, member, booking } = await createTestClubWithBooking(server);
   await createTestBooking(server, { court, user: member, start: getMadridInstant('11:00') });

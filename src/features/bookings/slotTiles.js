@@ -16,6 +16,10 @@ const DAY_PARTS = [
  * @property {string} [closureLabel]
  */
 
+export function isSameSlot(slot, otherSlot) {
+  return slot.start === otherSlot?.start && slot.courtId === otherSlot.courtId;
+}
+
 /** Lists the slots of `courts` that are free at `start`. */
 export function listFreeSlotsAt(courts, start) {
   return courts.flatMap((court) =>

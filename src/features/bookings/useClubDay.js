@@ -8,5 +8,7 @@ export function useClubDay(clubId) {
   const { data: club } = useGetClubQuery({ id: clubId });
   const [selectedDay, selectDay] = useState(null);
   const today = getDayKey(Date.now(), { timeZone: club?.timeZone });
-  return { club, today, day: selectedDay ?? today, selectDay };
+  // The selected day can pass while the screen stays open.
+  const day = selectedDay && selectedDay > today ? selectedDay : today;
+  return { club, today, day, selectDay };
 }

@@ -1,4 +1,4 @@
-import { formatDateTime } from '../../utils/dates.js';
+import { formatClubDateTime } from '../../utils/clubDateTime.js';
 import { notifyUsers } from '../notifications/service.js';
 
 const TITLES = {
@@ -18,8 +18,12 @@ function defineBookingNotification({ category, titleKey, link }) {
   return {
     category,
     tab: 'Clubs',
-    render: ({ data, locale }) => {
-      const time = formatDateTime(data.start, { locale, timeZone: data.timeZone });
+    render: ({ data, locale, timeZone }) => {
+      const time = formatClubDateTime(data.start, {
+        locale,
+        clubTimeZone: data.timeZone,
+        readerTimeZone: timeZone,
+      });
       const details = [time, data.clubName, data.courtName, data.cancellationReason];
       return { title: TITLES[locale][titleKey], body: details.filter(Boolean).join(' · '), link };
     },

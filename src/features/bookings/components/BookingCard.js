@@ -46,38 +46,38 @@ export function BookingCard({ booking, onOpenMatch, onCancelled }) {
           {joinDetails(booking.clubName, booking.courtName, formatZoneLabel(start, { timeZone }))}
         </Text>
       </CourtCover>
-      <Column style={styles.body}>
-        <Row>
+      <Column gap="xs" style={styles.body}>
+        <Row style={styles.terms}>
           <Icon name="clock-outline" size={16} color="textMuted" />
           <Text variant="caption" color="textMuted" isFlexible>
             {formatCancellationTerms(booking)}
           </Text>
-        </Row>
-        <Row>
           {booking.canCancel && (
             <Button
-              variant="secondary"
+              variant="dangerText"
               size="medium"
-              label={t('common:actions.cancel')}
+              label={t('cancel.action')}
               isPending={isPending}
               onPress={confirmCancellation}
+              style={styles.cancelButton}
             />
           )}
-          <Button
-            isFlexible
-            variant={booking.matchId ? 'secondary' : 'primary'}
-            size="medium"
-            icon="tennis"
-            label={t(getMatchLabelKey(booking), { name: booking.opponentName })}
-            onPress={() => onOpenMatch(booking)}
-          />
         </Row>
+        <Button
+          variant={booking.matchId ? 'secondary' : 'primary'}
+          size="medium"
+          icon="tennis"
+          label={t(getMatchLabelKey(booking), { name: booking.opponentName })}
+          onPress={() => onOpenMatch(booking)}
+        />
       </Column>
     </Card>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ sizes, spacing }) => ({
   cover: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  body: { padding: spacing.card },
+  body: { padding: spacing.card, paddingTop: spacing.xs },
+  terms: { minHeight: sizes.touchTarget },
+  cancelButton: { marginRight: -spacing.card },
 }));

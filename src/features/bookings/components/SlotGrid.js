@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, EmptyState, Row, Text, TileGrid, TimeTile } from '../../../components';
 import { formatLongDate, formatTime, formatZoneLabel, joinDetails } from '../../../utils';
-import { buildSlotSections } from '../slotTiles';
+import { buildSlotSections, isSameSlot } from '../slotTiles';
 
 function SlotTile({ tile, timeZone, selectedSlot, onSelectSlot, onOpenBooking }) {
   const { t } = useTranslation('bookings');
@@ -24,9 +24,7 @@ function SlotTile({ tile, timeZone, selectedSlot, onSelectSlot, onOpenBooking })
     return <TimeTile status="unavailable" time={time} caption={caption} isSelected={false} />;
   }
 
-  const isSelected = tile.freeSlots.some(
-    (slot) => slot.start === selectedSlot?.start && slot.courtId === selectedSlot.courtId,
-  );
+  const isSelected = tile.freeSlots.some((slot) => isSameSlot(slot, selectedSlot));
   return (
     <TimeTile
       time={time}

@@ -11,6 +11,7 @@ import { ClubDateStrip } from '../components/ClubDateStrip';
 import { CourtFilter } from '../components/CourtFilter';
 import { SlotGrid } from '../components/SlotGrid';
 import { SlotTakenSheet } from '../components/SlotTakenSheet';
+import { isSameSlot } from '../slotTiles';
 import { useClubDay } from '../useClubDay';
 import { useClubUpdates } from '../useClubUpdates';
 import { useSlotBooking } from '../useSlotBooking';
@@ -34,8 +35,10 @@ export function CourtDayScreen({ route, navigation }) {
   useClubUpdates(clubId);
 
   // Unlike `currentData`, `data` keeps the previous day's courts on screen while a day loads.
-  const { courts = [], lastBookableDay, timeZone } = slotsQuery.data ?? {};
+  const { courts = [], myBookings = [], lastBookableDay, timeZone } = slotsQuery.data ?? {};
   const court = courts.length === 1 ? courts[0] : courts.find(({ id }) => id === courtId);
+  // A request that timed out may still have booked the slot.
+  const isSelectedSlotMine = myBookings.some((booking) => isSameSlot(booking, selectedSlot));
 
   function handleDayChange(nextDay) {
     clearSelection();
@@ -69,7 +72,8 @@ export function CourtDayScreen({ route, navigation }) {
         </>
       }
       footer={
-        selectedSlot && (
+        selectedSlot &&
+        !isSelectedSlotMine && (
           <BookingConfirmation
             slot={selectedSlot}
             daySlots={slotsQuery.data}

@@ -154,6 +154,17 @@ test('keeps the selection when booking fails offline', async () => {
   expect(screen.getByLabelText('10:00, Selected')).toBeOnTheScreen();
 });
 
+test('withdraws the confirmation when the selected slot turns out to be booked by the player', async () => {
+  const { server, socket } = await renderScreen();
+  await selectTenOClockSlot();
+
+  server.setResponse('getDaySlots', createTestDaySlots({ myBookings: [createTestBooking()] }));
+  await socket.receive('booking:update', {});
+
+  await screen.findByLabelText('10:00, Yours');
+  expect(screen.queryByRole('button', { name: 'Confirm booking' })).not.toBeOnTheScreen();
+});
+
 test("joins the club's room again after a reconnect", async () => {
   const { socket } = await renderScreen();
   await screen.findByLabelText('10:00, Free');

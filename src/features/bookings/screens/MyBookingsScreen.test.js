@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPage, renderWithProviders } from '../../../../test';
 import { createTestBooking } from '../../../../test/fixtures/bookings';
+import { pressButton } from '../../../../test/userActions';
 import { MyBookingsScreen } from './MyBookingsScreen';
 
 const MATCH_FIELDS = { matchId: 'match-1', opponentName: 'Marcos Vidal' };
@@ -16,15 +17,11 @@ function renderScreen(bookingFields, tab = 'upcoming') {
   });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('cancels a booking after confirmation', async () => {
   const { server } = await renderScreen();
 
-  await pressButton('Cancel');
   await pressButton('Cancel booking');
+  await pressButton('Yes, cancel it');
 
   await screen.findByText('Booking cancelled');
   expect(server.getRequests('cancelBooking')[0].params).toEqual({ id: 'booking-10' });
@@ -33,7 +30,7 @@ test('cancels a booking after confirmation', async () => {
 test('keeps the booking when the confirmation is dismissed', async () => {
   const { server } = await renderScreen();
 
-  await pressButton('Cancel');
+  await pressButton('Cancel booking');
   await pressButton('Keep it');
 
   expect(server.getRequests('cancelBooking')).toEqual([]);
@@ -42,7 +39,7 @@ test('keeps the booking when the confirmation is dismissed', async () => {
 test('says that a match uses the booking before cancelling it', async () => {
   await renderScreen(MATCH_FIELDS);
 
-  await pressButton('Cancel');
+  await pressButton('Cancel booking');
 
   expect(await screen.findByText(/Your match with Marcos Vidal uses this court/)).toBeOnTheScreen();
 });
@@ -52,7 +49,7 @@ test('offers no cancellation after the deadline', async () => {
 
   await screen.findByText('Starts too soon to cancel');
 
-  expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Cancel booking' })).not.toBeOnTheScreen();
 });
 
 test('opens the match of a booking', async () => {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage, useCreateCourtMutation, useUpdateCourtMutation } from '../../../api';
 import {
   Button,
+  ChipRow,
   Column,
   FormField,
   ListGroup,
@@ -70,7 +71,7 @@ export function CourtEditor({ title, clubId, court, courts }) {
         returnKeyType="done"
       />
       <FormField label={t('form.surface')}>
-        <Row role="radiogroup" isWrapping>
+        <ChipRow role="radiogroup">
           {COURT_SURFACES.map((surface) => (
             <CourtChip
               key={surface}
@@ -80,7 +81,7 @@ export function CourtEditor({ title, clubId, court, courts }) {
               onPress={() => surfaceField.onChange(surface)}
             />
           ))}
-        </Row>
+        </ChipRow>
       </FormField>
       <Row align="flex-start">
         <Column isFlexible>

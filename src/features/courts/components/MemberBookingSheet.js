@@ -48,7 +48,7 @@ function CancellationForm({ booking, onCancelled }) {
       />
       <Button
         variant="danger"
-        label={t('bookings:cancel.confirm')}
+        label={t('bookings:cancel.action')}
         isPending={isPending}
         onPress={handleSubmit(submit)}
       />

@@ -12,6 +12,7 @@ import {
   createTestOverview,
   getTomorrowAt,
 } from '../../../../test/fixtures/bookings';
+import { pressButton } from '../../../../test/userActions';
 import { BookingsOverviewScreen } from './BookingsOverviewScreen';
 
 const FREE_CELL = 'Court 1, 09:00–10:00, Free';
@@ -33,10 +34,6 @@ function renderScreen(responses) {
       ...responses,
     },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function bookForElena() {
