@@ -17,7 +17,6 @@ function readCities() {
 export async function up(knex) {
   await knex.raw(`
     CREATE EXTENSION IF NOT EXISTS btree_gist;
-    CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
     CREATE TABLE cities (
       id integer PRIMARY KEY,

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { listNearbyCities } from '../../src/features/cities/queries.js';
+import { queryRows } from '../../src/database/query.js';
+import { NEARBY_CITIES_SQL } from '../../src/features/cities/queries.js';
 import { resolveCity } from '../../src/features/cities/service.js';
-import { calculateDistanceKm } from '../../src/utils/geo.js';
+import { buildRadiusBindings, calculateDistanceKm } from '../../src/utils/geo.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTestAccount } from '../support/userFixtures.js';
 
@@ -69,7 +70,7 @@ describe('GET /cities', () => {
   });
 });
 
-describe('listNearbyCities', () => {
+describe('NEARBY_CITIES_SQL', () => {
   const origins = {
     Madrid: { lat: 40.4165, lon: -3.7026 },
     'the 180th meridian': { lat: -17, lon: -179.9 },
@@ -83,7 +84,8 @@ describe('listNearbyCities', () => {
         cities.filter((city) => calculateDistanceKm(origin, city) <= 200),
       );
 
-      const nearbyCities = await listNearbyCities(server.db, { ...origin, radiusKm: 200 });
+      const bindings = buildRadiusBindings({ ...origin, radiusKm: 200 });
+      const nearbyCities = await queryRows(server.db, NEARBY_CITIES_SQL, bindings);
 
       assert.notEqual(expectedIds.length, 0);
       assert.deepEqual(listIds(nearbyCities), expectedIds);

@@ -1,18 +1,12 @@
 import { buildPrefixCondition } from '../../database/prefixRange.js';
 import { queryRow, queryRows } from '../../database/query.js';
-import { buildRadiusBindings, buildWithinRadiusCondition } from '../../utils/geo.js';
+import { buildWithinRadiusCondition } from '../../utils/geo.js';
 
 /** Selects `id` and `distance_km`. Takes the bindings of `buildRadiusBindings`. */
 export const NEARBY_CITIES_SQL = `
   SELECT nearby_city.id, distance_km(:lat, :lon, nearby_city.lat, nearby_city.lon) AS distance_km
   FROM cities nearby_city
   WHERE ${buildWithinRadiusCondition('nearby_city')}`;
-
-/** `{ id, distanceKm }` of each city within the radius, nearest first. */
-export function listNearbyCities(db, { lat, lon, radiusKm }) {
-  const bindings = buildRadiusBindings({ lat, lon, radiusKm });
-  return queryRows(db, `${NEARBY_CITIES_SQL} ORDER BY distance_km, id`, bindings);
-}
 
 export function findCityById(db, { cityId }) {
   return queryRow(db, 'SELECT * FROM cities WHERE id = :cityId', { cityId });
