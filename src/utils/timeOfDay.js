@@ -6,9 +6,3 @@ export function formatTimeOfDay(minuteOfDay) {
     .map((part) => String(part).padStart(2, '0'))
     .join(':');
 }
-
-/** Converts 'HH:MM' (up to '24:00') to minutes since midnight. */
-export function parseTimeOfDay(time) {
-  const [hours, minutes] = time.split(':').map(Number);
-  return hours * 60 + minutes;
-}
