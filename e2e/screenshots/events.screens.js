@@ -64,6 +64,28 @@ function scrollToOtherEvents({ page }) {
   return page.getByText('Footwork in the park').scrollIntoViewIfNeeded();
 }
 
+async function openPublicPage({ page, api, apiUrl }) {
+  await page.goto(`${apiUrl}${await getTournamentPath({ api })}`);
+}
+
+async function openEditedLocation(context) {
+  const { page, t } = context;
+  await openMenu(context);
+  await clickButton(context, 'events:menu.edit');
+  await page.getByRole('radio', { name: t('events:form.elsewhere') }).click();
+  await page.getByTestId('map').click({ position: { x: 100, y: 80 } });
+}
+
+async function confirmEditedLocation(context) {
+  await openEditedLocation(context);
+  await clickButton(context, 'events:form.pinConfirm');
+  await context.page.getByLabel(context.t('events:form.address')).click();
+}
+
+function openPastEvents({ page, t }) {
+  return page.getByRole('tab', { name: t('events:admin.past.label') }).click();
+}
+
 const eventList = { path: EVENTS_PATH };
 const adminList = { login: 'admin', path: locateClubScreen('/events') };
 const adminForm = { login: 'admin', path: locateClubScreen('/events/new') };
@@ -83,12 +105,16 @@ defineScreens([
   { name: 'event-detail-end', path: getTournamentPath, prepare: scrollToOtherEvents },
   { name: 'event-cancelled', path: locateEvent((event) => event.status === 'cancelled') },
   { name: 'event-not-found', path: '/e/00000000-0000-4000-8000-000000000000' },
+  { name: 'event-public-page', prepare: openPublicPage },
   { name: 'event-signup', path: getTournamentPath, prepare: prepareSignup(serveSignupPage) },
   { name: 'event-signup-failed', path: getTournamentPath, prepare: prepareSignup(failSignupPage) },
   { name: 'event-admin', ...adminList, states: ['loading', 'error', 'offline'] },
+  { name: 'event-admin-past', ...adminList, prepare: openPastEvents },
   { name: 'event-admin-menu', ...adminList, prepare: openMenu },
   { name: 'event-admin-cancel', ...adminList, prepare: openCancellation },
   { name: 'event-form', ...adminForm },
   { name: 'event-form-invalid', ...adminForm, prepare: submitInvalidLink },
+  { name: 'event-form-pin', ...adminList, prepare: openEditedLocation },
+  { name: 'event-form-edit', ...adminList, prepare: confirmEditedLocation },
   { name: 'event-club-location', login: 'admin', path: locateClubScreen('/location') },
 ]);

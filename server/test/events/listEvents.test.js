@@ -35,6 +35,21 @@ describe('GET /events', () => {
     assert.deepEqual(await listTitles(), ['First', 'Second']);
   });
 
+  it('pages through running and upcoming events of several grid cells in order', async () => {
+    for (const [index, km] of [150, -150, 0, 150, -150].entries()) {
+      const times = { startsAt: `2030-01-1${index}T09:00:00Z`, endsAt: '2030-01-20T09:00:00Z' };
+      await postEvent(`${index}`, { ...times, ...getPointNorth(km) });
+    }
+    server.clock.set(new Date('2030-01-12T09:00:00Z'));
+
+    const events = await listAllPages(server.requestAs(player), '/events', { km: 200, limit: 2 });
+
+    assert.deepEqual(
+      events.map((event) => event.title),
+      ['0', '1', '2', '3', '4'],
+    );
+  });
+
   it('includes an event 1 m inside the radius and excludes one 1 m outside', async () => {
     await postEvent('Inside', getPointNorth(24.999));
     await postEvent('Outside', getPointNorth(25.001));

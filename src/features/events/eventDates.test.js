@@ -1,7 +1,10 @@
 import { createTestEvent } from '../../../test/fixtures/events';
-import '../../../test';
+import { initializeI18n } from '../../i18n';
 import { formatFullSchedule, insertDateHeadings } from './eventDates';
+import en from './locales/en.json';
+import es from './locales/es.json';
 
+beforeAll(() => initializeI18n({ events: { en, es } }));
 beforeEach(() => jest.useFakeTimers({ now: new Date('2030-01-09T12:00:00Z') }));
 afterEach(() => jest.useRealTimers());
 

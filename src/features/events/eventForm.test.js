@@ -1,6 +1,8 @@
 import { createTestEvent } from '../../../test/fixtures/events';
+import { initializeI18n } from '../../i18n';
 import { buildDuplicateValues } from './eventForm';
 
+beforeAll(() => initializeI18n({}));
 afterEach(() => jest.useRealTimers());
 
 describe('buildDuplicateValues', () => {

@@ -16,12 +16,13 @@ export function parseHostname(url) {
   return /^https?:\/\/(?:[^/?#]*@)?([^/?#:]+)/i.exec(url)?.[1] ?? '';
 }
 
-export function buildMapsUrl({ lat, lon, label }) {
+export function openMapsApp({ lat, lon, label }) {
   const encodedLabel = encodeURIComponent(label);
-  return Platform.select({
+  const url = Platform.select({
     android: `geo:0,0?q=${lat},${lon}(${encodedLabel})`,
     default: `https://maps.apple.com/?ll=${lat},${lon}&q=${encodedLabel}`,
   });
+  return openExternalUrl(url);
 }
 
 export async function openExternalUrl(url) {

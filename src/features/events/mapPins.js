@@ -2,6 +2,7 @@ const KM_PER_DEGREE = 111.2;
 // The width of a pin as a share of the visible radius on a phone.
 const PIN_TO_RADIUS_RATIO = 0.25;
 const VIEWPORT_MARGIN_RATIO = 1.4;
+const FOCUS_OFFSET_RATIO = 0.35;
 const MIN_RADIUS_KM = 0.2;
 
 /** Shifts `lon` by whole turns to within 180° of `originLon`, so that neighbours stay adjacent. */
@@ -41,6 +42,11 @@ export function fitViewport(markers) {
   };
   const extentKm = Math.max(...markers.map((marker) => estimateDistanceKm(center, marker)));
   return { center, radiusKm: Math.max(extentKm * VIEWPORT_MARGIN_RATIO, MIN_RADIUS_KM) };
+}
+
+/** Returns a viewport with `point` above its middle, where the selection card cannot cover it. */
+export function focusViewport({ lat, lon }, radiusKm) {
+  return { center: { lat: lat - (radiusKm * FOCUS_OFFSET_RATIO) / KM_PER_DEGREE, lon }, radiusKm };
 }
 
 /** Groups the `markers` whose pins would overlap on a map that shows `radiusKm`. */

@@ -1,5 +1,4 @@
-import { IANAZone } from 'luxon';
-import { formatDateTime } from '../../utils/dates.js';
+import { formatClubDateTime } from '../../utils/clubDateTime.js';
 import { getEventPath } from './eventResponses.js';
 
 const EVENT_LIST_PATH = '/find?segment=events';
@@ -15,7 +14,6 @@ const MESSAGES = {
     reminder: 'Tomorrow',
     cancelled: 'Cancelled',
     removed: 'An event you saved is no longer available',
-    localTime: 'local time',
     formatNearbyCount: (count) => `${count} new events near you`,
     formatFirstAndOthers: (title, otherCount) => `${title} and ${otherCount} more`,
   },
@@ -29,7 +27,6 @@ const MESSAGES = {
     reminder: 'Mañana',
     cancelled: 'Cancelado',
     removed: 'Un evento que guardaste ya no está disponible',
-    localTime: 'hora local',
     formatNearbyCount: (count) => `${count} eventos nuevos cerca de ti`,
     formatFirstAndOthers: (title, otherCount) => `${title} y ${otherCount} más`,
   },
@@ -39,13 +36,9 @@ export function buildNotificationData({ id, kind, title, startsAt, timeZone, clu
   return { eventId: id, kind, title, startsAt, timeZone, clubName };
 }
 
-/** The start is in the club's zone, labelled when the recipient's `timeZone` has another offset. */
 function formatStartAndClub({ data, locale, timeZone }) {
-  const startsAt = new Date(data.startsAt);
-  const getOffset = (zone) => IANAZone.create(zone).offset(startsAt.getTime());
-  const isSameOffset = getOffset(timeZone) === getOffset(data.timeZone);
-  const start = formatDateTime(startsAt, { locale, timeZone: data.timeZone });
-  return `${start}${isSameOffset ? '' : ` (${MESSAGES[locale].localTime})`} · ${data.clubName}`;
+  const options = { locale, clubTimeZone: data.timeZone, readerTimeZone: timeZone };
+  return `${formatClubDateTime(data.startsAt, options)} · ${data.clubName}`;
 }
 
 function defineSavedEventType(getPrefix) {

@@ -18,6 +18,7 @@ export function EventActions({ event }) {
   const [unsaveEvent] = useUnsaveEventMutation();
   const { id, isSaved, signupUrl } = event;
   const canSignUp = signupUrl !== null && isEventOpen(event);
+  const savedLabel = t(isEventOpen(event) ? 'detail.saved' : 'detail.unsave');
 
   const { submit: toggleSave, isPending } = useSubmit(async () => {
     const updatedEvent = await (isSaved ? unsaveEvent({ id }) : saveEvent({ id })).unwrap();
@@ -41,7 +42,7 @@ export function EventActions({ event }) {
   return (
     <Row>
       <Button
-        label={t(isSaved ? 'detail.saved' : 'detail.save')}
+        label={isSaved ? savedLabel : t('detail.save')}
         icon={isSaved ? 'bookmark' : 'bookmark-outline'}
         variant={canSignUp || isSaved ? 'secondary' : 'primary'}
         isFlexible={!canSignUp}

@@ -1,27 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCreateEventCalendarLinkMutation } from '../../../api';
-import { Banner, ListGroup, ListRow, SectionHeader, Text, TextLink } from '../../../components';
-import { useSubmit } from '../../../hooks';
+import { Banner, ListGroup, ListRow, SectionHeader, Text } from '../../../components';
 import { formatLongDate } from '../../../utils';
 import { formatFullSchedule, isEventOpen } from '../eventDates';
-import { openExternalUrl } from '../externalLinks';
+import { AddToCalendarButton } from './AddToCalendarButton';
 import { ClubEventGroup } from './ClubEventGroup';
 import { EventLocationSection } from './EventLocationSection';
 import { SavedByRow } from './SavedByRow';
+
+function formatAddress(t, { hasOwnLocation, address, city }) {
+  if (hasOwnLocation) {
+    return address || t('detail.awayFromClub');
+  }
+  return address.includes(city) ? address : [address, city].filter(Boolean).join(', ');
+}
 
 /** @param {{ event: import('../../../api/apiTypes').EventDetail }} props */
 export function EventDetails({ event }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
-  const [createCalendarLink] = useCreateEventCalendarLinkMutation();
   const { clubId, clubName } = event;
-  const defaultAddress = event.hasOwnLocation ? t('detail.awayFromClub') : event.city;
-
-  const { submit: addToCalendar } = useSubmit(async () => {
-    const { url } = await createCalendarLink({ id: event.id }).unwrap();
-    await openExternalUrl(url);
-  });
 
   function openClubEvents() {
     navigation.push('UpcomingClubEvents', { clubId, clubName });
@@ -40,16 +38,12 @@ export function EventDetails({ event }) {
           icon="calendar"
           title={formatLongDate(event.startsAt, { timeZone: event.timeZone })}
           subtitle={formatFullSchedule(event)}
-          action={
-            isEventOpen(event) && (
-              <TextLink label={t('detail.addToCalendar')} onPress={addToCalendar} />
-            )
-          }
+          action={isEventOpen(event) && <AddToCalendarButton eventId={event.id} />}
         />
         <ListRow
           icon="map-marker"
           title={clubName}
-          subtitle={event.address || defaultAddress}
+          subtitle={formatAddress(t, event)}
           onPress={openClubEvents}
         />
         {event.saveCount > 0 && <SavedByRow event={event} />}

@@ -21,13 +21,6 @@ export function EventFilters({ area, filters, onChange }) {
   return (
     <Column gap="sm" style={styles.filters}>
       <ChipRow>
-        <Chip
-          label={t('filters.search')}
-          icon="magnify"
-          isIconOnly
-          isSelected={isSearching}
-          onPress={toggleSearch}
-        />
         {[undefined, ...Object.keys(EVENT_KINDS)].map((kind) => (
           <Chip
             key={kind ?? 'all'}
@@ -39,10 +32,15 @@ export function EventFilters({ area, filters, onChange }) {
         ))}
         <Chip
           label={t('filters.saved')}
-          icon={filters.saved ? 'bookmark' : 'bookmark-outline'}
           role="checkbox"
           isSelected={Boolean(filters.saved)}
           onPress={() => onChange({ saved: filters.saved ? undefined : true })}
+        />
+        <Chip
+          label={t('filters.search')}
+          icon="magnify"
+          isSelected={isSearching}
+          onPress={toggleSearch}
         />
         <Chip
           label={t(`filters.dates.${dates}`)}

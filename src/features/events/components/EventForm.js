@@ -59,23 +59,19 @@ export function EventForm({ title, club, defaultValues, notice, submitLabel, onS
   const { triggerSuccess } = useHaptics();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues,
+    // A form opened from the cache takes the refetched values for its unedited fields.
+    values: defaultValues,
+    resetOptions: { keepDirtyValues: true },
     resolver: yupResolver(eventFormSchema),
   });
   const allowLeave = useDiscardGuard(formState.isDirty);
   const startsAt = useWatch({ control, name: 'startsAt' });
 
-  // The invalid field can be scrolled out of view.
-  function announceInvalidForm() {
-    showErrorToast(t('form.invalid'));
-  }
-
+  // The error also shows as a toast, because its field can be scrolled out of view.
   function showFieldError(error) {
-    const isFieldError = error.field in defaultValues;
-    if (isFieldError) {
+    if (error.field in defaultValues) {
       setError(error.field, { message: getErrorMessage(error) }, { shouldFocus: true });
-      announceInvalidForm();
     }
-    return isFieldError;
   }
 
   async function saveEvent(values) {
@@ -97,7 +93,7 @@ export function EventForm({ title, club, defaultValues, notice, submitLabel, onS
       <Button
         label={submitLabel}
         isPending={isPending}
-        onPress={handleSubmit(submit, announceInvalidForm)}
+        onPress={handleSubmit(submit, () => showErrorToast(t('form.invalid')))}
       />
     </>
   );

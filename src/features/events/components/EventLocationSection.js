@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { SectionHeader } from '../../../components';
 import { createStyles } from '../../../theme';
 import { EVENT_KINDS } from '../eventKinds';
-import { buildMapsUrl, openExternalUrl } from '../externalLinks';
+import { openMapsApp } from '../externalLinks';
 import { MapPin } from './MapPin';
 import { PinMap } from './PinMap';
 
@@ -17,7 +17,7 @@ export function EventLocationSection({ event: { id, kind, title, lat, lon } }) {
       <SectionHeader
         title={t('detail.location')}
         actionLabel={t('detail.openInMaps')}
-        onAction={() => openExternalUrl(buildMapsUrl({ lat, lon, label: title }))}
+        onAction={() => openMapsApp({ lat, lon, label: title })}
       />
       <View style={styles.frame}>
         <PinMap

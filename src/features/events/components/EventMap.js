@@ -12,7 +12,13 @@ import {
   Tag,
 } from '../../../components';
 import { createStyles } from '../../../theme';
-import { buildMarkers, fitViewport, groupMarkers } from '../mapPins';
+import {
+  buildMarkers,
+  fitViewport,
+  focusViewport,
+  groupMarkers,
+  listGroupEvents,
+} from '../mapPins';
 import { GroupCard } from './GroupCard';
 import { GroupPin } from './GroupPin';
 import { PinMap } from './PinMap';
@@ -25,22 +31,25 @@ function MarkerMap({ markers, children }) {
   const [visibleRadiusKm, setVisibleRadiusKm] = useState(null);
   const [selectedId, setSelectedId] = useState(null);
   const viewport = zoomedViewport ?? fitViewport(markers);
-  const groups = groupMarkers(markers, visibleRadiusKm ?? viewport.radiusKm);
+  const radiusKm = visibleRadiusKm ?? viewport.radiusKm;
+  const groups = groupMarkers(markers, radiusKm);
   const selectedGroup = groups.find((group) => group.id === selectedId);
 
-  function changeViewport(nextViewport) {
+  function changeSelection(groupId, nextViewport) {
     setZoomedViewport(nextViewport);
     setVisibleRadiusKm(null);
-    setSelectedId(null);
+    setSelectedId(groupId);
   }
 
   function handlePressGroup(group) {
     const groupViewport = fitViewport(group.markers);
-    const canSplit = groupMarkers(group.markers, groupViewport.radiusKm).length > 1;
-    if (canSplit) {
-      changeViewport(groupViewport);
+    const splitsWhenZoomed = groupMarkers(group.markers, groupViewport.radiusKm).length > 1;
+    const isSingleEvent = listGroupEvents(group).length === 1;
+    if (splitsWhenZoomed && !isSingleEvent) {
+      changeSelection(null, groupViewport);
+    } else {
+      changeSelection(group.id, focusViewport(group, radiusKm));
     }
-    setSelectedId(group.id);
   }
 
   const pins = groups.map((group) => ({
@@ -72,7 +81,7 @@ function MarkerMap({ markers, children }) {
           <Chip
             label={t('map.zoomOut')}
             icon="arrow-expand-all"
-            onPress={() => changeViewport(null)}
+            onPress={() => changeSelection(null, null)}
           />
         )}
       </Column>

@@ -47,6 +47,23 @@ describe('EventMap', () => {
     });
   });
 
+  it('merges pins when the map zooms out', async () => {
+    await renderMap();
+
+    fireEvent(await screen.findByTestId('map-view'), 'radiusChange', 200);
+
+    expect(screen.queryByRole('button', { name: 'Tenis El Prado' })).toBeNull();
+  });
+
+  it('splits a pressed group whose locations differ', async () => {
+    await renderMap();
+    fireEvent(await screen.findByTestId('map-view'), 'radiusChange', 200);
+
+    await userEvent.press(screen.getByRole('button', GROUP_PIN));
+
+    expect(screen.getByRole('button', { name: 'Tenis El Prado' })).toBeOnTheScreen();
+  });
+
   it('mounts no map without a token', async () => {
     await renderMap({ isMapAvailable: false });
 

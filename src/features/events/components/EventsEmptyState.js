@@ -25,7 +25,9 @@ export function EventsEmptyState({ area, search, onClearFilters }) {
     );
   }
 
-  const title = t(isFiltered ? 'empty.filteredTitle' : 'empty.title', { km });
+  const title = t(isFiltered ? 'empty.filteredTitle' : 'empty.title', {
+    distance: formatDistance(km),
+  });
   if (!nearest || nearest.distanceKm <= km) {
     return isFiltered ? (
       <EmptyState title={title} message={t('empty.filteredMessage')} action={clearAction} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getPagedItems } from '../../../api';
 import { Button } from '../../../components';
 import { createStyles } from '../../../theme';
 import { CityPrompt } from '../../profile';
@@ -27,6 +28,7 @@ export function EventsSegment() {
     query: filters.query || undefined,
   };
   const eventsQuery = useListEventsInfiniteQuery(search, { skip: !canSearch });
+  const hasEvents = getPagedItems(eventsQuery.currentData).length > 0;
 
   function changeFilters(changes) {
     setFilters((currentFilters) => ({ ...currentFilters, ...changes }));
@@ -58,7 +60,7 @@ export function EventsSegment() {
     <View style={styles.segment}>
       <EventFilters area={area} filters={filters} onChange={changeFilters} />
       {renderResults()}
-      {canSearch && (
+      {canSearch && (isMapOpen || hasEvents) && (
         <View style={styles.toggle}>
           <Button
             label={t(isMapOpen ? 'map.showList' : 'map.showMap')}

@@ -82,7 +82,7 @@ describe('EventsSegment', () => {
   it('requests the typed text', async () => {
     const { server } = await renderSegment();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Search events' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Search' }));
     await userEvent.paste(screen.getByLabelText('Event or club name'), 'clay');
 
     await expectLastSearch(server, { query: 'clay' });

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components';
+import { EmptyState, IconTile } from '../../../components';
 import { useServices } from '../../../services';
 import { useTheme } from '../../../theme';
 import { StateScroller } from './StateScroller';
@@ -20,6 +20,7 @@ export function PinMap({ failureMessage, isCompact, ...mapProps }) {
   const failure = (
     <EmptyState
       icon="map-marker-off"
+      illustration={<IconTile icon="map-marker-off" size={72} />}
       title={t(hasFailed ? 'map.failed' : 'map.unavailable')}
       message={failureMessage}
       action={hasFailed ? retryAction : undefined}

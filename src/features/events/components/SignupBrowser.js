@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState, Icon, IconButton, ProgressBar, Row, Screen, Text } from '../../../components';
 import { useServices } from '../../../services';
 import { createStyles } from '../../../theme';
@@ -66,7 +67,7 @@ export function SignupBrowser({ url }) {
       );
     }
     return (
-      <View style={styles.page}>
+      <SafeAreaView edges={['bottom']} style={styles.page}>
         <WebView
           url={url}
           onProgress={setProgress}
@@ -79,7 +80,7 @@ export function SignupBrowser({ url }) {
             <ProgressBar fraction={progress} label={t('browser.loading')} />
           </View>
         )}
-      </View>
+      </SafeAreaView>
     );
   }
 

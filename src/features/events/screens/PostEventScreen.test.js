@@ -37,13 +37,13 @@ describe('PostEventScreen', () => {
     ['startsAt', 'EVENT_START_IN_PAST', 'The start is in the past'],
     ['endsAt', 'EVENT_END_BEFORE_START', 'The end must be after the start'],
     ['signupUrl', 'INVALID_SIGNUP_URL', /^Enter a web address/],
-  ])('shows the error of %s and keeps the input', async (field, code, expectedMessage) => {
+  ])('shows the error of %s at its field and as a toast', async (field, code, expectedMessage) => {
     await renderForm({ responses: { createEvent: createProblemResponse(422, code, { field }) } });
     await userEvent.paste(await screen.findByLabelText('Title'), 'Spring Ladder');
 
     await submitForm();
 
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getAllByText(expectedMessage)).toHaveLength(2));
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Spring Ladder');
   });
 
