@@ -28,7 +28,7 @@ function CitySearch({ onSelect, children }) {
 
   return (
     <>
-      <SearchField label={t('city.search')} onSearch={setSearchText} autoFocus />
+      <SearchField label={t('city.search')} onSearch={setSearchText} />
       {suggestionsQuery.isUninitialized ? (
         children
       ) : (
