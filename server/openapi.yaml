@@ -2508,8 +2508,7 @@ paths:
           allowReserved: true
         - name: start
           in: query
-          description: With `me` and no cursor, the page starts three rows above the
-            caller's.
+          description: With `me` and no cursor, the page starts two rows above the caller's.
           schema:
             type: string
             enum:

@@ -11,7 +11,7 @@ paths:
           schema: { type: string, enum: [all, level, radius], default: all }
         - name: start
           in: query
-          description: With `me` and no cursor, the page starts three rows above the caller's.
+          description: With `me` and no cursor, the page starts two rows above the caller's.
           schema: { type: string, enum: [top, me], default: top }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'

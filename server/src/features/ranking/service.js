@@ -9,7 +9,7 @@ import {
   updatePlayerTotals,
 } from './queries.js';
 
-const PRECEDING_ROW_COUNT = 3;
+const PRECEDING_ROW_COUNT = 2;
 
 function getSortKey({ points, winCount, id }) {
   return [points, winCount, id];

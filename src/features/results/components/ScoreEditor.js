@@ -75,15 +75,16 @@ function ScoreErrorMessage({ draft, error: { setIndex, reason } }) {
 export function ScoreEditor({ entry, players }) {
   const { draft, cursor, scoreError } = entry;
   const visibleSets = draft.slice(0, countVisibleSets(entry));
+  const hasNames = visibleSets.length === MIN_VISIBLE_SET_COUNT;
 
   return (
     <Card>
       <Row align="flex-end" style={styles.grid}>
-        <Column gap="sm" style={styles.playerColumn}>
+        <Column gap="sm" style={hasNames ? styles.nameColumn : styles.avatarColumn}>
           {[players.a, players.b].map((player) => (
             <Row key={player.id} style={styles.player}>
               <Avatar player={player} size={AVATAR_SIZE} />
-              {visibleSets.length === MIN_VISIBLE_SET_COUNT && (
+              {hasNames && (
                 <Text variant="rowTitle" numberOfLines={1} isFlexible>
                   {getFirstName(player)}
                 </Text>
@@ -105,7 +106,8 @@ export function ScoreEditor({ entry, players }) {
 
 const styles = StyleSheet.create({
   grid: { gap: 6 },
-  playerColumn: { flex: 1, minWidth: AVATAR_SIZE },
+  nameColumn: { flex: 1, minWidth: 106 },
+  avatarColumn: { flex: 1, minWidth: AVATAR_SIZE },
   player: { height: 56 },
   setColumn: { width: 52, flexShrink: 1 },
 });

@@ -63,9 +63,9 @@ export function SummaryCard({ stats }) {
 
   return (
     <Card>
-      <Row gap="lg" justify="center" isWrapping>
+      <Row gap="md" justify="center" isWrapping>
         <WinPercentRing percent={stats.winPercent} />
-        <Row style={styles.totals}>
+        <Row gap="md" style={styles.totals}>
           <Column gap="sm" style={styles.totals}>
             <Total label={t('played')} value={formatNumber(stats.matchCount)} />
             <Total label={t('sets')} value={formatRecord(stats.sets)} />

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Polygon, Polyline } from 'react-native-svg';
+import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { Card, Column, Row, Tag, Text } from '../../../components';
 import { useTheme } from '../../../theme';
 
 const CHART_HEIGHT = 108;
 const CHART_TOP_PADDING = 8;
 const MARKER_RADIUS = 4;
+const COLUMN_COUNT = 10;
+// Keeps the line from rising to the top of the chart within the first few matches.
+const MIN_AXIS_POINTS = 30;
 
 function sumPoints(matches) {
   return matches.reduce((total, { points }) => total + points, 0);
@@ -15,11 +18,12 @@ function sumPoints(matches) {
 
 /** One marker per match, centred above its letter, at the height of the points so far. */
 function calculateMarkers(trend, width) {
-  const pixelsPerPoint = (CHART_HEIGHT - CHART_TOP_PADDING) / sumPoints(trend);
+  const pixelsPerPoint =
+    (CHART_HEIGHT - CHART_TOP_PADDING) / Math.max(sumPoints(trend), MIN_AXIS_POINTS);
   return trend.map(({ matchId, isWin }, index) => ({
     matchId,
     isWin,
-    x: (width * (index + 0.5)) / trend.length,
+    x: (width * (index + 0.5)) / COLUMN_COUNT,
     y: CHART_HEIGHT - pixelsPerPoint * sumPoints(trend.slice(0, index + 1)),
   }));
 }
@@ -34,6 +38,13 @@ function TrendChart({ trend }) {
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.chart}>
       <Svg width={width} height={CHART_HEIGHT}>
+        <Line
+          x1={0}
+          x2={width}
+          y1={CHART_HEIGHT - 0.5}
+          y2={CHART_HEIGHT - 0.5}
+          stroke={colors.border}
+        />
         <Polygon
           points={`${linePoints} ${markers.at(-1).x},${CHART_HEIGHT}`}
           fill={colors.accentContainer}
@@ -55,6 +66,21 @@ function TrendChart({ trend }) {
   );
 }
 
+function OutcomeLetter({ match }) {
+  const { t } = useTranslation('results');
+  const outcomeColor = match?.isWin ? 'success' : 'error';
+  return (
+    <Text
+      variant="captionStrong"
+      color={match ? outcomeColor : 'textMuted'}
+      align="center"
+      isFlexible
+    >
+      {match ? t(match.isWin ? 'winLetter' : 'lossLetter') : '–'}
+    </Text>
+  );
+}
+
 export function TrendCard({ trend }) {
   const { t } = useTranslation('stats');
   const outcomes = trend.map(({ isWin }) => t(isWin ? 'trend.win' : 'trend.loss')).join(', ');
@@ -70,16 +96,8 @@ export function TrendCard({ trend }) {
       <Column gap="sm" accessible role="img" aria-label={t('trend.label', { outcomes })}>
         <TrendChart trend={trend} />
         <Row gap="none">
-          {trend.map(({ matchId, isWin }) => (
-            <Text
-              key={matchId}
-              variant="captionStrong"
-              color={isWin ? 'success' : 'error'}
-              align="center"
-              isFlexible
-            >
-              {t(isWin ? 'results:winLetter' : 'results:lossLetter')}
-            </Text>
+          {Array.from({ length: COLUMN_COUNT }, (_, index) => (
+            <OutcomeLetter key={index} match={trend[index]} />
           ))}
         </Row>
       </Column>

@@ -47,7 +47,7 @@ function NewTrophyCard({ trophy, onDismiss }) {
             <Text variant="label" color="accent">
               {t('newTrophy')}
             </Text>
-            <Text variant="headline">{title}</Text>
+            <Text variant="title">{title}</Text>
           </Column>
         </Touchable>
         <IconButton icon="close" label={t('dismiss')} variant="plain" onPress={onDismiss} />

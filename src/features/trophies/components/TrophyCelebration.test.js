@@ -11,7 +11,6 @@ function renderCelebration(responses) {
   return renderWithProviders(<TrophyCelebration />, {
     responses: {
       listPlayerTrophies: createTestTrophies({ isNew: true }),
-      markTrophiesSeen: {},
       ...responses,
     },
   });
