@@ -11,4 +11,4 @@ export const tabs = [
     icon: 'account-circle',
     component: features.profile.TabScreen,
   },
-].filter(({ component }) => component);
+];

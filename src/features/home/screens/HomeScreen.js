@@ -15,7 +15,7 @@ export function HomeScreen() {
       header={<HomeHeader rank={rank} unreadNotificationCount={unreadNotificationCount} />}
       onRefresh={homeQuery.refetch}
     >
-      <QueryState query={homeQuery} skeleton={<Skeleton shape="cards" count={4} height={154} />}>
+      <QueryState query={homeQuery} skeleton={<Skeleton shape="detail" count={6} />}>
         {(home) => (
           <>
             <MatchSections home={home} />
