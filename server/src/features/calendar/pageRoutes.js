@@ -21,7 +21,14 @@ export function createCalendarPageRouter(context) {
     if (!calendarFile) {
       const texts = EXPIRED_LINK_TEXTS[getPageLocale(request)];
       const cover = { surface: 'hard', heading: texts.title };
-      await renderPage(context, { request, response, status: 410, ...texts, cover, appPath: '/' });
+      await renderPage(context, {
+        request,
+        response,
+        status: 410,
+        ...texts,
+        cover,
+        appPath: '/home',
+      });
       return;
     }
     response

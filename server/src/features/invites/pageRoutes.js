@@ -10,35 +10,38 @@ import { findInvite } from './service.js';
 
 const INVITE_TEMPLATE = new URL('./invitePage.eta', import.meta.url);
 
+const NEXT_APP_PATH_BY_STATUS = {
+  unknown: '/enter-code',
+  used: '/matches',
+  cancelled: '/schedule',
+  expired: '/schedule',
+};
+
 function buildInvitePage({ match, locale, now }) {
   const texts = INVITE_PAGE_TEXTS[locale];
   const { formats, unknownPlace } = MATCH_TEXTS[locale];
   const dateOptions = { locale, timeZone: match.creatorTimeZone };
   const when = formatDateTime(match.scheduledAt, dateOptions);
-  const place = match.place ?? unknownPlace;
+  const description = `${when} · ${match.place ?? unknownPlace}`;
   const formatTitle = match.scheduledAt > now ? texts.formatUpcomingTitle : texts.formatPlayedTitle;
   const title = formatTitle(match.creator.displayName);
 
   return {
     title,
-    description: `${when} · ${place}`,
+    description,
     appPath: `/i/${match.inviteCode}`,
-    cover: { surface: match.surface, badge: texts.badge, heading: title },
+    cover: {
+      surface: match.surface,
+      badge: texts.badge,
+      heading: title,
+      subheading: `${description} · ${formats[match.format]}`,
+    },
     template: INVITE_TEMPLATE,
     data: {
-      details: [
-        { label: texts.labels.when, value: when },
-        { label: texts.labels.where, value: place },
-        { label: texts.labels.format, value: formats[match.format] },
-        { label: texts.labels.note, value: match.note },
-      ].filter(({ value }) => value),
+      texts,
+      note: match.note,
       code: formatInviteCode(match.inviteCode),
-      codeLabel: texts.labels.code,
-      hints: [
-        texts.codeHint,
-        texts.formatExpiry(formatDateTime(getInviteCodeExpiry(match), dateOptions)),
-        texts.ownInviteHint,
-      ],
+      expiry: texts.formatExpiry(formatDateTime(getInviteCodeExpiry(match), dateOptions)),
     },
   };
 }
@@ -49,7 +52,7 @@ function buildProblemPage({ status, locale }) {
     status: status === 'unknown' ? 404 : 410,
     title,
     description,
-    appPath: '/',
+    appPath: NEXT_APP_PATH_BY_STATUS[status],
     cover: { surface: 'hard', heading: title },
   };
 }

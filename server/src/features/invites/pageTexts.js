@@ -4,7 +4,8 @@ export const INVITE_PAGE_TEXTS = {
     formatPlayedTitle: (name) => `Did you play tennis with ${name}?`,
     formatExpiry: (when) => `The first to accept plays. The invitation works until ${when}.`,
     badge: 'Match invitation',
-    labels: { when: 'When', where: 'Where', format: 'Format', note: 'Note', code: 'Invite code' },
+    noteLabel: 'Note',
+    codeLabel: 'Invite code',
     codeHint: 'New to Volea? Install the app and enter this code when you set up your profile.',
     ownInviteHint: 'Is this your own invitation? Send this link to the friend you want to play.',
     problems: {
@@ -32,13 +33,8 @@ export const INVITE_PAGE_TEXTS = {
     formatPlayedTitle: (name) => `¿Jugaste al tenis con ${name}?`,
     formatExpiry: (when) => `Juega quien acepte primero. La invitación vale hasta el ${when}.`,
     badge: 'Invitación a un partido',
-    labels: {
-      when: 'Cuándo',
-      where: 'Dónde',
-      format: 'Formato',
-      note: 'Nota',
-      code: 'Código de invitación',
-    },
+    noteLabel: 'Nota',
+    codeLabel: 'Código de invitación',
     codeHint: '¿Aún no usas Volea? Instala la app y escribe este código al crear tu perfil.',
     ownInviteHint:
       '¿La invitación es tuya? Envía este enlace a la persona con la que quieres jugar.',

@@ -19,7 +19,8 @@ export function InviteDetails({ invite }) {
         surface={invite.surface}
         badge={t('invite.badge')}
         scheduledAt={invite.scheduledAt}
-        details={joinDetails(formatPlace(invite.place), t(`common:format.${invite.format}`))}
+        location={formatPlace(invite.place)}
+        format={invite.format}
       />
       {invite.clash && <ClashWarning clash={invite.clash} />}
       <ListGroup>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetMatchQuery } from '../../../api';
 import { QueryState, Screen, Skeleton } from '../../../components';
-import { formatDateTime, joinDetails } from '../../../utils';
+import { formatDateTime } from '../../../utils';
 import { formatPlace, MatchActionButton, MatchCover, useShareMatch } from '../../matches';
 import { InviteCodeCard } from '../components/InviteCodeCard';
 import { InviteShareButtons } from '../components/InviteShareButtons';
@@ -32,7 +32,7 @@ export function InviteLinkScreen({ route, navigation }) {
         hasLink && <InviteShareButtons url={match.inviteUrl} onShare={() => shareMatch(match)} />
       }
     >
-      <QueryState query={matchQuery} skeleton={<Skeleton shape="cards" count={2} height={220} />}>
+      <QueryState query={matchQuery} skeleton={<Skeleton shape="detail" count={0} height={460} />}>
         {() => hasLink && <InviteLink match={match} />}
       </QueryState>
     </Screen>
@@ -48,7 +48,8 @@ function InviteLink({ match }) {
         surface={match.surface}
         badge={t('link.waiting')}
         scheduledAt={match.scheduledAt}
-        details={joinDetails(formatPlace(match.place), t(`common:format.${match.format}`))}
+        location={formatPlace(match.place)}
+        format={match.format}
       />
       <InviteCodeCard
         url={match.inviteUrl}

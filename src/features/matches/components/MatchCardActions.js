@@ -49,6 +49,10 @@ export function MatchCardActions({ match }) {
       </Row>
     );
   }
+  if (match.state === 'disputed') {
+    const label = t('actions.reviewDispute');
+    return <Button label={label} size="medium" onPress={() => openScreen('MatchDetail')} />;
+  }
   if (isAllowed('validate')) {
     const label = t('actions.validateResult');
     return <Button label={label} size="medium" onPress={() => openScreen('ValidateResult')} />;

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Divider, ListRow, PlayerRow } from '../../../components';
 import { useCurrentUser } from '../../../hooks';
 import { spacing } from '../../../theme';
-import { joinDetails } from '../../../utils';
 import { Scoreboard } from '../../results';
 import { formatMatchLocation, getMatchStatus } from '../matchDisplay';
 import { MatchCover } from './MatchCover';
@@ -27,10 +26,8 @@ export function MatchOverview({ match }) {
         badge={status.label}
         badgeIcon={status.icon}
         scheduledAt={match.scheduledAt}
-        details={joinDetails(
-          formatMatchLocation(match, user.id),
-          t(`common:format.${match.format}`),
-        )}
+        location={formatMatchLocation(match, user.id)}
+        format={match.format}
         style={styles.cover}
       />
       <View style={styles.players}>

@@ -18,7 +18,7 @@ export function NextMatchCard({ match }) {
         surface={match.surface}
         badge={t('nextMatch', { relativeTime: formatRelativeTime(match.scheduledAt) })}
         scheduledAt={match.scheduledAt}
-        details={formatPlace(match.place)}
+        location={formatPlace(match.place)}
       >
         <Row>
           <Avatar player={otherPlayer} size={34} />

@@ -16,7 +16,12 @@ export function MatchFields({ draft, period }) {
   return (
     <QueryState
       query={draft.suggestionsQuery}
-      skeleton={<Skeleton shape="cards" count={3} height={104} />}
+      skeleton={
+        <>
+          <Skeleton shape="tiles" count={3} height={68} />
+          <Skeleton shape="rows" count={3} />
+        </>
+      }
     >
       {(suggestions) => (
         <>

@@ -16,6 +16,8 @@ export function PlaceSection({ draft, lastPlace }) {
   const { t } = useTranslation('matches');
   const { form, courts, court: selectedCourt, scheduledAt } = draft;
   const { errors } = useFormState({ control: form.control, name: 'place' });
+  const isLastPlaceElsewhere =
+    lastPlace !== null && courts.every(({ clubName }) => clubName !== lastPlace);
   const changeField = (name, value) => form.setValue(name, value, { shouldDirty: true });
   const selectNoCourt = () => changeField('courtKey', NO_COURT);
 
@@ -57,7 +59,11 @@ export function PlaceSection({ draft, lastPlace }) {
             role="radio"
             icon="map-marker-outline"
             title={t('place.elsewhere')}
-            subtitle={lastPlace && t('place.lastTime', { place: lastPlace })}
+            subtitle={
+              isLastPlaceElsewhere
+                ? t('place.lastTime', { place: lastPlace })
+                : t('place.noBooking')
+            }
             isSelected={!selectedCourt}
             onPress={selectNoCourt}
           />

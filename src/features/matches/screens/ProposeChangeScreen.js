@@ -80,7 +80,7 @@ function ProposalFields({ match, control }) {
         surface={match.surface}
         badge={t('proposal.currentPlan')}
         scheduledAt={match.scheduledAt}
-        details={formatPlace(match.place)}
+        location={formatPlace(match.place)}
       />
       <AlternativeTimes opponent={otherPlayer} control={control} />
       <DateTimeField
