@@ -11,6 +11,7 @@ const MIN_CARD_HEIGHT_WITH_BUTTON = 128;
 
 const SHAPES = {
   cards: CardsShape,
+  covers: CoversShape,
   rows: RowsShape,
   tiles: TilesShape,
   detail: DetailShape,
@@ -93,6 +94,19 @@ function CardsShape({ count = 3, height = 140 }) {
   ));
 }
 
+function CoversShape({ count = 3, height = 80 }) {
+  const styles = useStyles();
+  return Array.from({ length: count }, (_, index) => (
+    <Card key={index}>
+      <Shimmer>
+        <View style={{ ...styles.cover, height }} />
+        <View style={styles.longLine} />
+        <View style={styles.shortLine} />
+      </Shimmer>
+    </Card>
+  ));
+}
+
 function DetailShape({ count = 3, height = 150 }) {
   const styles = useStyles();
   return (
@@ -122,6 +136,7 @@ function ProfileShape() {
 const useStyles = createStyles(({ radius }) => ({
   column: { gap: spacing.md },
   cardContent: { justifyContent: 'space-between' },
+  cover: { borderRadius: radius.tile },
   block: { height: 80, borderRadius: radius.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
   avatar: { width: 44, height: 44, borderRadius: radius.round },

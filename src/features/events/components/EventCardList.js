@@ -3,8 +3,6 @@ import { PagedList, SectionLabel, Skeleton } from '../../../components';
 import { insertDateHeadings } from '../eventDates';
 import { EventCard } from './EventCard';
 
-const CARD_HEIGHT = 160;
-
 function getRowType(row) {
   return row.heading ? 'heading' : 'event';
 }
@@ -29,7 +27,7 @@ export function EventCardList(listProps) {
       buildRows={insertDateHeadings}
       getItemType={getRowType}
       renderItem={renderRow}
-      skeleton={<Skeleton shape="cards" count={3} height={CARD_HEIGHT} />}
+      skeleton={<Skeleton shape="covers" />}
       {...listProps}
     />
   );

@@ -98,7 +98,7 @@ export function EventMap({ search }) {
   if (markers.length === 0) {
     return (
       <StateScroller>
-        <QueryState query={mapQuery} skeleton={<Skeleton shape="cards" count={1} height={360} />}>
+        <QueryState query={mapQuery} skeleton={<Skeleton shape="covers" count={1} height={300} />}>
           {() => <EmptyState title={t('map.emptyTitle')} message={t('map.emptyMessage')} />}
         </QueryState>
       </StateScroller>
