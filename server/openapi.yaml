@@ -30,6 +30,50 @@ paths:
                     type: string
                     enum:
                       - ok
+  /me:
+    delete:
+      operationId: deleteAccount
+      summary: Deletes the caller's account. Past matches keep an anonymous player.
+      x-allows-new-account: true
+      responses:
+        '204':
+          description: The account is deleted and its tokens are revoked.
+        default:
+          $ref: '#/components/responses/Problem'
+    get:
+      operationId: getMe
+      tags:
+        - Me
+      x-allows-new-account: true
+      responses:
+        '200':
+          description: The caller.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Problem'
+  /contact:
+    get:
+      operationId: getContact
+      summary: How to reach the operator.
+      responses:
+        '200':
+          description: The contact details.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - email
+                properties:
+                  email:
+                    type: string
+                    nullable: true
+                    description: Null when CONTACT_EMAIL is not set.
+        default:
+          $ref: '#/components/responses/Problem'
   /auth/challenges:
     post:
       operationId: createChallenge
@@ -856,6 +900,69 @@ paths:
                 $ref: '#/components/schemas/ClubDashboard'
         default:
           $ref: '#/components/responses/Problem'
+  /matches/{id}/comments:
+    get:
+      operationId: listComments
+      summary: A match's comments, newest first.
+      description: 'Error codes: COMMENTS_NOT_ALLOWED.'
+      tags:
+        - Comments
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of comments.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentPage'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: createComment
+      description: 'Error codes: COMMENTS_NOT_ALLOWED.'
+      tags:
+        - Comments
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - text
+              properties:
+                text:
+                  type: string
+                  minLength: 1
+                  maxLength: 300
+      responses:
+        '201':
+          description: The comment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+        default:
+          $ref: '#/components/responses/Problem'
+  /comments/{id}:
+    delete:
+      operationId: deleteComment
+      summary: Deletes one of the caller's comments.
+      tags:
+        - Comments
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: The comment is deleted.
+        default:
+          $ref: '#/components/responses/Problem'
   /clubs/{id}/courts:
     get:
       operationId: listCourts
@@ -1457,6 +1564,173 @@ paths:
                 $ref: '#/components/schemas/EventDetail'
         default:
           $ref: '#/components/responses/Problem'
+  /feed:
+    get:
+      operationId: listFeedItems
+      summary: Friends' validated results, upcoming matches and trophies, newest first.
+      tags:
+        - Friends
+        - Comments
+        - Results
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of the feed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /friends:
+    get:
+      operationId: listFriends
+      summary: The caller's friends, by name.
+      tags:
+        - Friends
+      parameters:
+        - name: name
+          in: query
+          schema:
+            type: string
+            maxLength: 120
+          allowReserved: true
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of friends.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /friend-requests:
+    get:
+      operationId: listFriendRequests
+      summary: Received requests, then sent ones, each newest first.
+      tags:
+        - Friends
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of the other players.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /friend-suggestions:
+    get:
+      operationId: listFriendSuggestions
+      summary: Up to 10 recent opponents with no friendship or request.
+      tags:
+        - Friends
+      responses:
+        '200':
+          description: The players, most recent first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendList'
+        default:
+          $ref: '#/components/responses/Problem'
+  /friend-candidates:
+    get:
+      operationId: listFriendCandidates
+      summary: A name search of all players, nearest first.
+      tags:
+        - Friends
+      parameters:
+        - name: name
+          in: query
+          required: true
+          schema:
+            type: string
+            maxLength: 120
+          allowReserved: true
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of players.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /friends/{userId}:
+    put:
+      operationId: addFriend
+      summary: Sends a friend request, or accepts the other player's.
+      description: 'Error codes: PLAYER_NOT_FOUND, CANNOT_TARGET_SELF,
+        DAILY_FRIEND_REQUEST_LIMIT_REACHED.'
+      tags:
+        - Friends
+        - Players
+        - Matches
+        - Events
+        - Notifications
+      responses:
+        '200':
+          description: The friendship after the call.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - friendship
+                properties:
+                  friendship:
+                    type: string
+                    enum:
+                      - sent
+                      - accepted
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/UserId'
+    delete:
+      operationId: removeFriend
+      summary: Ends a friendship, or declines or withdraws a request.
+      tags:
+        - Friends
+        - Players
+        - Matches
+        - Events
+        - Notifications
+      responses:
+        '204':
+          description: The players have no friendship or request.
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/UserId'
+  /friends/{userId}/accept:
+    post:
+      operationId: acceptFriendRequest
+      summary: Accepts a request, and never sends one.
+      description: 'Error codes: PLAYER_NOT_FOUND, NO_FRIEND_REQUEST.'
+      tags:
+        - Friends
+        - Players
+        - Matches
+        - Events
+        - Notifications
+      responses:
+        '204':
+          description: The players are friends.
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/UserId'
   /home:
     get:
       operationId: getHome
@@ -2344,21 +2618,6 @@ paths:
                       $ref: '#/components/schemas/Prize'
         default:
           $ref: '#/components/responses/Problem'
-  /me:
-    get:
-      operationId: getMe
-      tags:
-        - Me
-      x-allows-new-account: true
-      responses:
-        '200':
-          description: The caller.
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/User'
-        default:
-          $ref: '#/components/responses/Problem'
   /me/profile:
     put:
       operationId: updateProfile
@@ -2726,6 +2985,105 @@ paths:
                     $ref: '#/components/schemas/NextCursor'
         default:
           $ref: '#/components/responses/Problem'
+  /blocks:
+    get:
+      operationId: listBlockedPlayers
+      summary: The players whom the caller has blocked, latest first.
+      tags:
+        - Friends
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of players.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockedPlayerPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /blocks/{userId}:
+    put:
+      operationId: blockPlayer
+      summary: Hides two players from each other, ends their friendship and cancels
+        their future matches.
+      description: 'Error codes: PLAYER_NOT_FOUND, CANNOT_TARGET_SELF.'
+      tags:
+        - Friends
+        - Players
+        - Matches
+        - Results
+        - Bookings
+        - Events
+        - Comments
+        - Notifications
+      responses:
+        '204':
+          description: The player is blocked.
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/UserId'
+    delete:
+      operationId: unblockPlayer
+      tags:
+        - Friends
+        - Players
+        - Matches
+        - Results
+        - Bookings
+        - Events
+        - Comments
+        - Notifications
+      responses:
+        '204':
+          description: The caller no longer blocks the player.
+        default:
+          $ref: '#/components/responses/Problem'
+      parameters:
+        - $ref: '#/components/parameters/UserId'
+  /reports:
+    post:
+      operationId: createReport
+      summary: Reports a player, comment or event to the operator.
+      description: 'Error codes: NOT_FOUND, PLAYER_NOT_FOUND, CANNOT_TARGET_SELF.'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - subjectType
+                - subjectId
+                - reason
+              properties:
+                subjectType:
+                  type: string
+                  enum:
+                    - player
+                    - comment
+                    - event
+                subjectId:
+                  $ref: '#/components/schemas/Id'
+                reason:
+                  type: string
+                  enum:
+                    - harassment
+                    - offensive
+                    - spam
+                    - fake
+                    - other
+                details:
+                  type: string
+                  maxLength: 300
+                  default: ''
+      responses:
+        '204':
+          description: The report is stored.
+        default:
+          $ref: '#/components/responses/Problem'
   /players/{id}/stats:
     get:
       operationId: getPlayerStats
@@ -2828,6 +3186,12 @@ components:
         type: string
         minLength: 1
         maxLength: 200
+    UserId:
+      name: userId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/Id'
   responses:
     Problem:
       description: The request failed.
@@ -3500,6 +3864,46 @@ components:
           type: string
         joinUrl:
           type: string
+    Comment:
+      type: object
+      required:
+        - id
+        - matchId
+        - authorId
+        - author
+        - text
+        - createdAt
+        - idempotencyKey
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        matchId:
+          $ref: '#/components/schemas/Id'
+        authorId:
+          $ref: '#/components/schemas/Id'
+        author:
+          $ref: '#/components/schemas/PlayerSummary'
+        text:
+          type: string
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        idempotencyKey:
+          description: Lets the author recognize a comment whose response was lost. Null
+            for others.
+          type: string
+          nullable: true
+    CommentPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
     CourtSurface:
       type: string
       enum:
@@ -3856,8 +4260,147 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/EventSummary'
+    FeedMatch:
+      description: The fields of a Match that the feed shows.
+      type: object
+      required:
+        - id
+        - state
+        - scheduledAt
+        - format
+        - creatorId
+        - opponentId
+        - creator
+        - opponent
+        - sets
+        - winnerId
+        - commentCount
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        state:
+          type: string
+          enum:
+            - accepted
+            - validated
+        scheduledAt:
+          $ref: '#/components/schemas/Instant'
+        format:
+          $ref: '#/components/schemas/MatchFormat'
+        creatorId:
+          $ref: '#/components/schemas/Id'
+        opponentId:
+          $ref: '#/components/schemas/Id'
+        creator:
+          $ref: '#/components/schemas/PlayerSummary'
+        opponent:
+          $ref: '#/components/schemas/PlayerSummary'
+        sets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetScore'
+        winnerId:
+          type: string
+          nullable: true
+        commentCount:
+          type: integer
+    FeedItem:
+      description: A trophy has `player` and `trophy`; the other kinds have `match`.
+      type: object
+      required:
+        - id
+        - kind
+        - occurredAt
+      properties:
+        id:
+          type: string
+        kind:
+          type: string
+          enum:
+            - result
+            - upcomingMatch
+            - trophy
+        occurredAt:
+          $ref: '#/components/schemas/Instant'
+        match:
+          $ref: '#/components/schemas/FeedMatch'
+        player:
+          $ref: '#/components/schemas/PlayerSummary'
+        trophy:
+          type: object
+          required:
+            - code
+            - title
+            - rule
+            - threshold
+          properties:
+            code:
+              $ref: '#/components/schemas/TrophyCode'
+            title:
+              type: string
+            rule:
+              type: string
+            threshold:
+              type: integer
+    FeedPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedItem'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
     HomeFeedSections:
       type: object
+      required:
+        - activity
+      properties:
+        activity:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedItem'
+    FriendListItem:
+      allOf:
+        - $ref: '#/components/schemas/PlayerSummary'
+        - type: object
+          required:
+            - city
+            - friendship
+          properties:
+            city:
+              type: string
+            friendship:
+              type: string
+              enum:
+                - none
+                - sent
+                - received
+                - accepted
+    FriendList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/FriendListItem'
+    FriendPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/FriendListItem'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
     Home:
       allOf:
         - $ref: '#/components/schemas/HomeNotificationsSections'
@@ -5012,6 +5555,27 @@ components:
           type: integer
         lossCount:
           type: integer
+    BlockedPlayer:
+      allOf:
+        - $ref: '#/components/schemas/PlayerSummary'
+        - type: object
+          required:
+            - blockedAt
+          properties:
+            blockedAt:
+              $ref: '#/components/schemas/Instant'
+    BlockedPlayerPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlockedPlayer'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
     WinLossRecord:
       type: object
       required:

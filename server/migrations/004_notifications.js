@@ -15,6 +15,7 @@ export async function up(knex) {
     CREATE INDEX notifications_inbox_index ON notifications (user_id, created_at DESC, id DESC);
     CREATE INDEX notifications_unread_index ON notifications (user_id, created_at DESC)
       INCLUDE (type) WHERE read_at IS NULL;
+    CREATE INDEX notifications_actor_index ON notifications (actor_id, type);
 
     -- The layout that @socket.io/postgres-adapter expects, for payloads too large for NOTIFY.
     CREATE UNLOGGED TABLE socket_io_attachments (

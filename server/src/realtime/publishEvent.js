@@ -3,9 +3,12 @@ import { getSessionRoom, getUserRoom } from './rooms.js';
 
 // Each function takes effect after the open transaction commits, in every server process.
 
-/** Emits `event` to the sockets of `userIds`, or to `room`. */
+/** Emits `event` to the sockets of `userIds`, and of `room`, once to each. */
 export async function publishEvent(context, { userIds = [], room, event, payload = {} }) {
-  const rooms = room ? [room] : userIds.filter(Boolean).map(getUserRoom);
+  const rooms = userIds
+    .filter(Boolean)
+    .map(getUserRoom)
+    .concat(room ?? []);
   // Socket.IO reads an empty list of rooms as every socket.
   if (rooms.length > 0) {
     await runAfterCommit(context, () => context.realtime.emit({ rooms, event, payload }));

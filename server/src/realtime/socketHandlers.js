@@ -1,7 +1,8 @@
 import { queryRow } from '../database/query.js';
 import { authenticateToken } from '../features/auth/service.js';
+import { hasCommentAccess } from '../features/comments/service.js';
 import { isUuid } from '../utils/formats.js';
-import { getClubRoom, getSessionRoom, getUserRoom } from './rooms.js';
+import { getClubRoom, getMatchRoom, getSessionRoom, getUserRoom } from './rooms.js';
 
 /** Socket.IO middleware. The client's `connect_error` message is a problem code. */
 export async function authenticateSocket(context, socket, next) {
@@ -27,17 +28,23 @@ async function watchClub({ db }, socket, clubId) {
   }
 }
 
+async function watchMatch(context, socket, matchId) {
+  if (await hasCommentAccess(context, { matchId, userId: socket.data.userId })) {
+    socket.join(getMatchRoom(matchId));
+  }
+}
+
 export function handleConnection(context, socket) {
   socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
 
   // One message at a time, so that an unwatch cannot overtake the watch before it.
   let queue = Promise.resolve();
-  function addClubListener(event, handleClubId) {
-    socket.on(event, (clubId, acknowledge) => {
+  function addIdListener(event, handleId) {
+    socket.on(event, (id, acknowledge) => {
       queue = queue
         .then(async () => {
-          if (typeof clubId === 'string' && isUuid(clubId)) {
-            await handleClubId(clubId);
+          if (typeof id === 'string' && isUuid(id)) {
+            await handleId(id);
           }
           if (typeof acknowledge === 'function') {
             acknowledge();
@@ -47,6 +54,8 @@ export function handleConnection(context, socket) {
     });
   }
 
-  addClubListener('club:watch', (clubId) => watchClub(context, socket, clubId));
-  addClubListener('club:unwatch', (clubId) => socket.leave(getClubRoom(clubId)));
+  addIdListener('club:watch', (clubId) => watchClub(context, socket, clubId));
+  addIdListener('club:unwatch', (clubId) => socket.leave(getClubRoom(clubId)));
+  addIdListener('match:watch', (matchId) => watchMatch(context, socket, matchId));
+  addIdListener('match:unwatch', (matchId) => socket.leave(getMatchRoom(matchId)));
 }

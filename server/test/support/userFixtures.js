@@ -41,8 +41,18 @@ export async function createTestFriendship(
 ) {
   const friendship = { requestedBy: requester.id, state, createdAt: clock.now() };
   await db('friendships').insert([
-    { ...friendship, userId: requester.id, friendId: recipient.id },
-    { ...friendship, userId: recipient.id, friendId: requester.id },
+    {
+      ...friendship,
+      userId: requester.id,
+      friendId: recipient.id,
+      friendSearchName: recipient.searchName,
+    },
+    {
+      ...friendship,
+      userId: recipient.id,
+      friendId: requester.id,
+      friendSearchName: requester.searchName,
+    },
   ]);
 }
 

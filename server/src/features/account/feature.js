@@ -1,1 +1,3 @@
-export const accountFeature = {};
+import { createAccountRouter } from './routes.js';
+
+export const accountFeature = { createRouter: createAccountRouter };

@@ -1,1 +1,3 @@
-export const legalFeature = {};
+import { createLegalPageRouter } from './pageRoutes.js';
+
+export const legalFeature = { createPageRouter: createLegalPageRouter };

@@ -92,6 +92,15 @@ export async function deleteByData(db, { data }) {
   await db('notifications').where('data', '@>', JSON.stringify(data)).delete();
 }
 
+/** `userId` and `data` are optional filters. Returns the ids of the users who lost a row. */
+export async function deleteByActor(db, { actorId, type, userId, data = {} }) {
+  const rows = await db('notifications')
+    .where({ actorId, type, ...(userId && { userId }) })
+    .where('data', '@>', JSON.stringify(data))
+    .delete(['userId']);
+  return [...new Set(rows.map((row) => row.userId))];
+}
+
 export async function deleteByUser(db, { userId }) {
   await db('notifications').where({ userId }).delete();
 }

@@ -93,6 +93,12 @@ export function deleteSubjectNotifications({ db }, { data }) {
   return queries.deleteByData(db, { data });
 }
 
+/** Removes the notifications of `type` that `actorId` caused. `userId` and `data` narrow them. */
+export async function deleteActorNotifications(context, { actorId, type, userId, data }) {
+  const userIds = await queries.deleteByActor(context.db, { actorId, type, userId, data });
+  await publishInboxUpdate(context, userIds);
+}
+
 export function deleteUserNotifications({ db }, { userId }) {
   return queries.deleteByUser(db, { userId });
 }

@@ -13,6 +13,21 @@ export async function updateOpenAccount(db, { userId, changes }) {
   return user;
 }
 
+/** Returns the row, or undefined when no account with this id has `expectedStatus`. */
+export async function updateUserStatus(db, { userId, expectedStatus, status }) {
+  const [user] = await db('users')
+    .where({ id: userId, status: expectedStatus })
+    .update({ status }, '*');
+  return user;
+}
+
+export async function updateProfileText(db, { userId, displayName, searchName, description }) {
+  await db('users')
+    .where({ id: userId })
+    .whereNot({ status: 'deleted' })
+    .update({ displayName, searchName, description });
+}
+
 /** The row stays, with nothing personal in it, because past matches refer to it. */
 export async function anonymizeUser(db, { userId }) {
   await db.raw(
