@@ -47,6 +47,11 @@ defineScreens([
     },
   },
   { name: 'booking-any-court', ...COURT_DAY, prepare: selectFreeSlot },
+  {
+    name: 'booking-last-court',
+    path: buildClubPath(''),
+    prepare: ({ page }) => pressButton(page, /^Court 5/),
+  },
   { name: 'booking-sheet', ...COURT_DAY, prepare: buildCellOpener(/^10:00/) },
   {
     name: 'booking-slot-taken',
@@ -100,6 +105,14 @@ defineScreens([
   },
   { name: 'courts-overview', ...OVERVIEW, states: QUERY_STATES },
   { name: 'courts-overview-tomorrow', ...OVERVIEW, prepare: ({ page }) => selectTomorrow(page) },
+  {
+    name: 'courts-overview-scrolled',
+    ...OVERVIEW,
+    async prepare({ page }) {
+      await selectTomorrow(page);
+      await page.getByLabel(/^Court 5, 20:00/).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'courts-book-for-member', ...OVERVIEW, prepare: buildCellOpener(/^Court 1, 08:00/) },
   { name: 'courts-member-booking', ...OVERVIEW, prepare: buildCellOpener(/^Court 2, 10:00/) },
   { name: 'courts-closure', ...OVERVIEW, prepare: buildCellOpener(/Junior lessons/) },

@@ -3,18 +3,15 @@ import { formatShortDate, formatTimeRange, formatZoneLabel, joinDetails } from '
 
 export function BookingRow({ booking, ...rowProps }) {
   const { start, end, timeZone } = booking;
+  const dateAndCourt = joinDetails(formatShortDate(start, { timeZone }), booking.courtName);
   return (
     <ListRow
       leading={<DateTile date={start} timeZone={timeZone} isHighlighted />}
       title={joinDetails(
-        formatShortDate(start, { timeZone }),
         formatTimeRange(start, end, { timeZone }),
-      )}
-      subtitle={joinDetails(
-        booking.clubName,
-        booking.courtName,
         formatZoneLabel(start, { timeZone }),
       )}
+      subtitle={`${dateAndCourt}\n${booking.clubName}`}
       {...rowProps}
     />
   );

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components';
-import { joinDetails } from '../../../utils';
-import { formatSlotPeriod } from '../bookingText';
+import { formatDateTime, formatZoneLabel, joinDetails } from '../../../utils';
 
 function formatOutcome(t, { state, cancellationReason, opponentName }) {
   if (cancellationReason) {
@@ -16,13 +15,14 @@ function formatOutcome(t, { state, cancellationReason, opponentName }) {
 
 export function PastBookingRow({ booking, onOpenMatch }) {
   const { t } = useTranslation('bookings');
+  const { start, timeZone } = booking;
   const isCancelled = booking.state === 'cancelled';
   const lines = [joinDetails(booking.clubName, booking.courtName), formatOutcome(t, booking)];
   return (
     <ListRow
       icon={isCancelled ? 'calendar-remove-outline' : 'calendar-check-outline'}
       tone={isCancelled ? 'neutral' : 'accent'}
-      title={formatSlotPeriod(booking)}
+      title={joinDetails(formatDateTime(start, { timeZone }), formatZoneLabel(start, { timeZone }))}
       subtitle={lines.filter(Boolean).join('\n')}
       onPress={booking.matchId ? () => onOpenMatch(booking) : undefined}
     />

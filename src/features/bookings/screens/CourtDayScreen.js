@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetDaySlotsQuery } from '../../../api';
 import { EmptyState, IconButton, QueryState, Screen, Skeleton } from '../../../components';
 import { createMoment, getDayKey } from '../../../utils';
+import { openMapsApp } from '../../events';
 import { BookingConfirmation } from '../components/BookingConfirmation';
 import { BookingLimitSheet } from '../components/BookingLimitSheet';
 import { BookingSheet } from '../components/BookingSheet';
@@ -16,7 +17,7 @@ import { useClubDay } from '../useClubDay';
 import { useClubUpdates } from '../useClubUpdates';
 import { useSlotBooking } from '../useSlotBooking';
 
-export function CourtDayScreen({ route, navigation }) {
+export function CourtDayScreen({ route }) {
   const { t } = useTranslation('bookings');
   const { clubId } = route.params;
   const { club, today, day, selectDay } = useClubDay(clubId);
@@ -54,11 +55,13 @@ export function CourtDayScreen({ route, navigation }) {
     <Screen
       title={club?.name ?? t('day.title')}
       headerRight={
-        <IconButton
-          icon="calendar-check-outline"
-          label={t('list.title')}
-          onPress={() => navigation.navigate('MyBookings')}
-        />
+        club && (
+          <IconButton
+            icon="map-outline"
+            label={t('day.openMap')}
+            onPress={() => openMapsApp({ lat: club.lat, lon: club.lon, label: club.name })}
+          />
+        )
       }
       subheader={
         <>

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createProblemResponse, renderWithProviders } from '../../../../test';
 import {
@@ -61,7 +61,7 @@ test('requires at least one court', async () => {
 
 test('requires the last date of a weekly closure', async () => {
   await renderFilledForm();
-  await userEvent.press(screen.getByRole('switch', { name: /Repeat every week/ }));
+  fireEvent(screen.getByRole('switch', { name: /Repeat every week/ }), 'valueChange', true);
 
   await submitForm();
 

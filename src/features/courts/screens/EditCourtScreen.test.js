@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createPage, createProblemResponse, renderWithProviders } from '../../../../test';
 import { BOOKING_CLUB, createTestCourt } from '../../../../test/fixtures/bookings';
@@ -17,7 +17,7 @@ function renderScreen({ courtId, responses } = {}) {
       listCourts: createPage([court]),
       previewCourt: ({ query }) => ({
         slots: PREVIEW_SLOTS,
-        affectedBookingCount: query.active === 'false' ? 3 : 0,
+        affectedBookingCount: query.active ? 0 : 3,
       }),
       createCourt: court,
       updateCourt: court,
@@ -69,7 +69,7 @@ test('previews the slots and the unused time before closing', async () => {
 test('counts the bookings that disabling the court affects', async () => {
   await renderScreen({ courtId: court.id });
 
-  await userEvent.press(await screen.findByRole('switch', { name: /Open for booking/ }));
+  fireEvent(await screen.findByRole('switch', { name: /Open for booking/ }), 'valueChange', false);
 
   expect(await screen.findByText('This affects 3 bookings')).toBeOnTheScreen();
 });
