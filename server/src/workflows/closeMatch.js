@@ -1,5 +1,6 @@
 import { runInTransaction } from '../database/transaction.js';
 import { releaseMatchBooking } from '../features/bookings/service.js';
+import { revokeMatchCalendarUrls } from '../features/matches/calendarEntry.js';
 import {
   dismissRequestNotifications,
   notifyMatchPlayers,
@@ -14,6 +15,7 @@ import {
 import { getMatch, lockMatch, lockMatchForAction } from '../features/matches/service.js';
 import { notifyUsers } from '../features/notifications/service.js';
 
+const FUTURE_STATES = ['invited', 'accepted'];
 const NOTIFICATION_TYPE_BY_STATE = { declined: 'matchDeclined', cancelled: 'matchCancelled' };
 
 /** Ends a locked match and frees its booking. `closedBy` is null when an invitation expires. */
@@ -23,6 +25,7 @@ async function closeMatch(context, { match, state, closedBy }) {
   if (match.bookingId) {
     await releaseMatchBooking(context, { bookingId: match.bookingId });
   }
+  await revokeMatchCalendarUrls(context, { matchId: match.id });
   await dismissRequestNotifications(context, { match, request: 'invitation' });
   await dismissRequestNotifications(context, { match, request: 'proposal' });
 }
@@ -70,13 +73,18 @@ function cancelMatchesInStates(outerContext, { userId, otherUserId, states }) {
   });
 }
 
-/** Cancels two players' invitations and upcoming matches. Their played matches stay. */
+/** Cancels a player's invitations and upcoming matches. Their played matches stay. */
+export function cancelFutureMatches(context, { userId }) {
+  return cancelMatchesInStates(context, { userId, states: FUTURE_STATES });
+}
+
+/** Like cancelFutureMatches, for the matches with one other player. */
 export function cancelMatchesBetween(context, { userId, otherUserId }) {
-  return cancelMatchesInStates(context, { userId, otherUserId, states: ['invited', 'accepted'] });
+  return cancelMatchesInStates(context, { userId, otherUserId, states: FUTURE_STATES });
 }
 
 export async function deleteUserMatchData(context, { userId }) {
-  await cancelMatchesInStates(context, { userId, states: ['invited', 'accepted', 'played'] });
+  await cancelMatchesInStates(context, { userId, states: [...FUTURE_STATES, 'played'] });
   await deleteMatchNotes(context.db, { creatorId: userId });
 }
 

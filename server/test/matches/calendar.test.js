@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '../../src/utils/dates.js';
+import { deleteUserMatchData } from '../../src/workflows/closeMatch.js';
 import { createTestMatch, createTestPlayers } from '../support/matchFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTestFriendship, createTestUser } from '../support/userFixtures.js';
@@ -76,4 +77,16 @@ test('returns 409 for a cancelled match', async () => {
   const match = await createTestMatch(server, { ...players, state: 'cancelled' });
 
   await requestCalendarLink(players.creator, match).expect(409);
+});
+
+test("returns 410 once a player's data is deleted", async () => {
+  const players = await createTestPlayers(server);
+  const { body } = await requestCalendarLink(
+    players.creator,
+    await createTestMatch(server, players),
+  );
+
+  await deleteUserMatchData(server.context, { userId: players.opponent.id });
+
+  await server.request.get(new URL(body.url).pathname).expect(410);
 });

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DAY_MS } from '../../src/utils/dates.js';
-import { cancelMatchesBetween, deleteUserMatchData } from '../../src/workflows/closeMatch.js';
+import {
+  cancelFutureMatches,
+  cancelMatchesBetween,
+  deleteUserMatchData,
+} from '../../src/workflows/closeMatch.js';
 import {
   createTestMatch,
   createTestPlayers,
@@ -147,6 +151,15 @@ describe('cancelMatchesBetween', () => {
       assert.equal((await fetchMatch(server, { user: creator, match })).state, expectedState);
     });
   }
+});
+
+test('cancelFutureMatches also cancels a link invitation', async () => {
+  const { creator } = await createTestPlayers(server);
+  const match = await sendInvitation(server, { creator });
+
+  await cancelFutureMatches(server.context, { userId: creator.id });
+
+  assert.equal((await fetchMatch(server, { user: creator, match })).state, 'cancelled');
 });
 
 describe('deleteUserMatchData', () => {

@@ -15,3 +15,8 @@ export function findCalendarLink(db, { tokenHash, now }) {
 export async function deleteCalendarLinksExpiredAt(db, { now }) {
   await db('calendarLinks').where('expiresAt', '<=', now).delete();
 }
+
+// The table holds only the links of the last few minutes, so `uid` needs no index.
+export async function deleteCalendarLinksByUid(db, { uid }) {
+  await db('calendarLinks').whereRaw(`entry ->> 'uid' = ?`, [uid]).delete();
+}

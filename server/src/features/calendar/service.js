@@ -1,7 +1,12 @@
 import ical from 'ical-generator';
 import { addMilliseconds, MINUTE_MS } from '../../utils/dates.js';
 import { generateToken, hashSecret } from '../auth/secrets.js';
-import { deleteCalendarLinksExpiredAt, findCalendarLink, insertCalendarLink } from './queries.js';
+import {
+  deleteCalendarLinksByUid,
+  deleteCalendarLinksExpiredAt,
+  findCalendarLink,
+  insertCalendarLink,
+} from './queries.js';
 
 const LINK_LIFETIME_MS = 10 * MINUTE_MS;
 
@@ -38,4 +43,8 @@ export async function renderCalendarFile({ db, clock }, { token }) {
 
 export function deleteExpiredCalendarLinks({ db, clock }) {
   return deleteCalendarLinksExpiredAt(db, { now: clock.now() });
+}
+
+export function revokeCalendarUrls({ db }, { uid }) {
+  return deleteCalendarLinksByUid(db, { uid });
 }

@@ -1,10 +1,12 @@
 import { createProblem } from '../../problems/index.js';
 import { addMilliseconds } from '../../utils/dates.js';
-import { createCalendarUrl } from '../calendar/service.js';
+import { createCalendarUrl, revokeCalendarUrls } from '../calendar/service.js';
 import { isParticipant } from './matchState.js';
 import { getMatch } from './service.js';
 import { MATCH_DURATION_MS } from './suggestedTimes.js';
 import { MATCH_TEXTS } from './texts.js';
+
+const getCalendarUid = (matchId) => `match-${matchId}`;
 
 export async function createMatchCalendarUrl(context, { user, matchId }) {
   const match = await getMatch(context, { matchId, viewerId: user.id });
@@ -21,11 +23,15 @@ export async function createMatchCalendarUrl(context, { user, matchId }) {
   const otherPlayer = match.creatorId === user.id ? match.opponent : match.creator;
   const matchUrl = `${context.config.publicUrl}/m/${match.id}`;
   return createCalendarUrl(context, {
-    uid: `match-${match.id}`,
+    uid: getCalendarUid(match.id),
     title: texts.formatCalendarTitle(otherPlayer.displayName),
     description: [texts.formats[match.format], match.note, matchUrl].filter(Boolean).join('\n'),
     location: match.place,
     start: match.scheduledAt,
     end: match.booking?.end ?? addMilliseconds(match.scheduledAt, MATCH_DURATION_MS),
   });
+}
+
+export function revokeMatchCalendarUrls(context, { matchId }) {
+  return revokeCalendarUrls(context, { uid: getCalendarUid(matchId) });
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import { InviteShareButtons } from '../components/InviteShareButtons';
 
 export function InviteLinkScreen({ route, navigation }) {
   const { t } = useTranslation('invites');
+  const isFocused = useIsFocused();
   const shareMatch = useShareMatch();
   const { matchId } = route.params;
   const matchQuery = useGetMatchQuery({ id: matchId });
@@ -19,10 +21,10 @@ export function InviteLinkScreen({ route, navigation }) {
 
   // Once the link is accepted, cancelled or expired, Match detail says which.
   useEffect(() => {
-    if (isLinkClosed) {
+    if (isFocused && isLinkClosed) {
       navigation.popTo('MatchDetail', { matchId });
     }
-  }, [isLinkClosed, matchId, navigation]);
+  }, [isFocused, isLinkClosed, matchId, navigation]);
 
   return (
     <Screen
