@@ -1,8 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from './userActions';
 
-/** Presses the buttons with the given accessible names in order, waiting for each to appear. */
 export async function pressButtons(...names) {
   for (const name of names) {
-    await userEvent.press(await screen.findByRole('button', { name }));
+    await pressButton(name);
   }
 }

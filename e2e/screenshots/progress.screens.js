@@ -32,7 +32,7 @@ function defineOneMatchScreen(name, appPath) {
 
 /** Multiplies every count in the stats response, which turns 27 matches into 513. */
 async function showLongHistory({ page }) {
-  const multiplyCounts = (key, value) => (key.endsWith('Count') ? value * 19 : value);
+  const multiplyCounts = (key, value) => (/(Count|WinStreak)$/.test(key) ? value * 19 : value);
   await page.route('**/players/*/stats', async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, json: JSON.parse(await response.text(), multiplyCounts) });

@@ -174,11 +174,11 @@ test('settle-dispute refuses a match that is already validated', async () => {
   });
 });
 
-test('cancel-dispute cancels the match with no score', async () => {
+test('cancel-dispute cancels the match with no score and no reason', async () => {
   const { match, creator } = await createDisputedMatch(server);
 
   await server.runOperator('cancel-dispute', match.id);
 
-  const { state, sets } = await fetchMatch(server, { user: creator, match });
-  assert.deepEqual([state, sets], ['cancelled', []]);
+  const { state, sets, disputeReason } = await fetchMatch(server, { user: creator, match });
+  assert.deepEqual([state, sets, disputeReason], ['cancelled', [], null]);
 });

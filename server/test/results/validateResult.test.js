@@ -26,7 +26,7 @@ import {
   requestSubmission,
 } from '../support/resultFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createTestUser } from '../support/userFixtures.js';
+import { createTestUser, setTestUserStatus } from '../support/userFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const server = setUpTestServer();
@@ -148,6 +148,24 @@ test('validates a result whose 72 h ended while no server was running', async ()
     await workerExit;
     await restartedServer.close();
   }
+});
+
+test('validates a pending loss after its player deletes their account', async () => {
+  const { creator, opponent } = await createPendingMatch(server);
+  await setTestUserStatus(server, opponent, 'deleted');
+
+  await runJobsAfter(TIMEOUT_MS);
+
+  assert.deepEqual(await fetchPoints(server, [creator]), [10]);
+});
+
+test('gives a deleted account no trophy', async () => {
+  const { opponent } = await createPendingMatch(server);
+  await setTestUserStatus(server, opponent, 'deleted');
+
+  await runJobsAfter(TIMEOUT_MS);
+
+  assert.deepEqual(await server.db('userTrophies').where({ userId: opponent.id }), []);
 });
 
 test('keeps a result pending until 72 h have passed', async () => {

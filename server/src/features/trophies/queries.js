@@ -8,7 +8,8 @@ export async function insertMissingTrophies(db, { userId, codes, now }) {
   await queryRows(
     db,
     `INSERT INTO user_trophies (user_id, code, earned_at)
-     SELECT :userId, unnest(CAST(:codes AS text[])), :now
+     SELECT id, unnest(CAST(:codes AS text[])), :now
+     FROM users WHERE id = :userId AND status <> 'deleted'
      ON CONFLICT DO NOTHING`,
     { userId, codes, now },
   );

@@ -47,7 +47,7 @@ export function ScoreKeypad({ entry, players }) {
               key={digit}
               isDisabled={!cursor}
               onPress={() => handleDigitPress(digit)}
-              style={styles.key}
+              style={[styles.key, !cursor && styles.disabledKey]}
             >
               <Text variant="headline">{digit}</Text>
             </Touchable>
@@ -60,6 +60,7 @@ export function ScoreKeypad({ entry, players }) {
 
 const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   promptRow: { paddingLeft: sizes.touchTarget, marginVertical: -spacing.sm },
+  disabledKey: { opacity: 0.45 },
   key: {
     flex: 1,
     height: 56,

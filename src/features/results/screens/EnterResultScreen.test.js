@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import i18next from 'i18next';
 import { createProblemResponse, renderWithProviders } from '../../../../test';
 import { LUCIA, MARCOS } from '../../../../test/fixtures/matches';
 import {
@@ -106,6 +107,14 @@ test("edits the player's own pending score", async () => {
     { a: 6, b: 4 },
     { a: 6, b: 1 },
   ]);
+});
+
+test('asks before discarding an entered score', async () => {
+  await renderScreen();
+
+  await pressButtons(...'64', 'Back');
+
+  expect(await screen.findByText(i18next.t('common:discard.title'))).toBeVisible();
 });
 
 test('reports a match as not played after a confirmation', async () => {
