@@ -8,7 +8,7 @@ import { INVITE_PAGE_TEXTS } from '../invites/pageTexts.js';
 import { lookUpInvite } from './inviteLookup.js';
 import { CLUB_INVITE_PAGE_TEXTS } from './pageTexts.js';
 
-const INVITE_TEMPLATE = new URL('../invites/invitePage.eta', import.meta.url);
+const INVITE_TEMPLATE = new URL('./clubInvitePage.eta', import.meta.url);
 
 function buildInvitePage(invite, locale) {
   const { kind, code, clubName, city, listedName, expiresAt, timeZone } = invite;
@@ -18,18 +18,18 @@ function buildInvitePage(invite, locale) {
     title,
     description: texts.description,
     appPath: `/c/${code}`,
-    cover: { surface: 'clay', badge: texts.badges[kind], heading: title },
+    cover: {
+      surface: 'clay',
+      badge: texts.badges[kind],
+      heading: title,
+      subheading: listedName ? texts.formatRecipient(listedName) : city,
+    },
     template: INVITE_TEMPLATE,
     data: {
-      details: [
-        { label: texts.labels.listedName, value: listedName },
-        { label: texts.labels.club, value: clubName },
-        { label: texts.labels.city, value: city },
-      ].filter(({ value }) => value),
       code: formatInviteCode(code),
-      codeLabel: INVITE_PAGE_TEXTS[locale].labels.code,
+      codeLabel: INVITE_PAGE_TEXTS[locale].codeLabel,
       codeHint: INVITE_PAGE_TEXTS[locale].codeHint,
-      expiry: expiresAt
+      conditions: expiresAt
         ? texts.formatExpiry(formatDateTime(expiresAt, { locale, timeZone }))
         : texts.approvalNote,
     },

@@ -5,7 +5,7 @@ export const CLUB_INVITE_PAGE_TEXTS = {
     description: 'Book courts from your phone and keep up with club events.',
     approvalNote: 'The club approves each request to join.',
     badges: { personal: 'Personal invitation', club: 'Club invitation' },
-    labels: { listedName: 'For', club: 'Club', city: 'City' },
+    formatRecipient: (listedName) => `For ${listedName}`,
     problems: {
       CLUB_INVITE_NOT_FOUND: {
         title: 'We can’t find this club code',
@@ -31,7 +31,7 @@ export const CLUB_INVITE_PAGE_TEXTS = {
     description: 'Reserva pista desde el móvil y entérate de los eventos del club.',
     approvalNote: 'El club aprueba cada solicitud.',
     badges: { personal: 'Invitación personal', club: 'Invitación de club' },
-    labels: { listedName: 'Para', club: 'Club', city: 'Ciudad' },
+    formatRecipient: (listedName) => `Para ${listedName}`,
     problems: {
       CLUB_INVITE_NOT_FOUND: {
         title: 'No encontramos este código de club',

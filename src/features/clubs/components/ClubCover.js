@@ -12,4 +12,5 @@ export function ClubCover({ clubId, style, ...headingProps }) {
   );
 }
 
-const useStyles = createStyles(() => ({ cover: { minHeight: 112 } }));
+// The right padding keeps a long name clear of the ball.
+const useStyles = createStyles(() => ({ cover: { minHeight: 112, paddingRight: 56 } }));
