@@ -18,7 +18,7 @@ export function createServer({ createPushGateway, middleware, ...dependencies })
   const db = createDatabase(config);
   const realtime = createRealtime({ config, db, clock, logger });
   const pushGateway = createPushGateway({ realtime, logger });
-  const context = { ...dependencies, db, realtime, pushGateway, features };
+  const context = { features, ...dependencies, db, realtime, pushGateway };
 
   const httpServer = http.createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },

@@ -7,7 +7,7 @@ import { searchPlayersByName } from './nameSearch.js';
 import { toPlayerSummary } from './playerSummary.js';
 import { findVisibleUser, listNearbyPlayers } from './queries.js';
 
-const LEVELS_WITH_ADJACENT = {
+export const LEVELS_WITH_ADJACENT = {
   amateur: ['amateur', 'semi_pro'],
   semi_pro: ['amateur', 'semi_pro', 'pro'],
   pro: ['semi_pro', 'pro'],
