@@ -4,6 +4,7 @@ import { Banner, Button, Column, ListGroup, ListRow, Sheet, Text } from '../../.
 import { useTheme } from '../../../theme';
 import { useSignIn } from '../useSignIn';
 import { useSignInAttempt } from '../useSignInAttempt';
+import { LegalNotice } from './LegalNotice';
 import { RecoveryCodeForm } from './RecoveryCodeForm';
 
 function WelcomeStep({ onSelectStep }) {
@@ -19,6 +20,7 @@ function WelcomeStep({ onSelectStep }) {
         variant="secondary"
         onPress={() => onSelectStep('existing')}
       />
+      <LegalNotice />
     </Column>
   );
 }

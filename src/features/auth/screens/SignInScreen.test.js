@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createProblemResponse, createTestUser, renderWithProviders } from '../../../../test';
 import { PasskeyError } from '../../../services';
 import { selectToken } from '../../../store/sessionSlice';
@@ -91,6 +92,12 @@ describe('with no passkey on the phone', () => {
     await pressButton('Create my account');
     expect(server.getRequests('createChallenge').at(-1).body).toEqual({ purpose: 'registration' });
     expect(server.getRequests('createSession')[0].body.credential).toEqual({ id: 'new-passkey' });
+  });
+
+  test('links to the terms before an account is created', async () => {
+    await renderAccountSheet();
+    await userEvent.press(await screen.findByRole('link', { name: 'Terms' }));
+    expect(Linking.openURL).toHaveBeenCalledWith('https://volea.test/terms?lang=en');
   });
 
   test('shows no error when the system prompt is dismissed', async () => {
