@@ -13,7 +13,7 @@ import { createTestLoginVerifier } from './testLogins.js';
 
 await runEntryPoint(async () => {
   const environment = readEnvironment();
-  const config = loadLocalConfig(environment);
+  const config = loadLocalConfig({ CONTACT_EMAIL: 'team@volea.example', ...environment });
   const { SEED_DEMO_DATA } = cleanEnv(environment, { SEED_DEMO_DATA: bool({ default: true }) });
 
   await createDatabaseIfAbsent(config.databaseUrl);

@@ -59,6 +59,7 @@ export { SwitchRow } from './rows/SwitchRow';
 export { Banner } from './states/Banner';
 export { EmptyState } from './states/EmptyState';
 export { ErrorState } from './states/ErrorState';
+export { NextPageButton } from './states/NextPageButton';
 export { OfflineBanner } from './states/OfflineBanner';
 export { PagedList } from './states/PagedList';
 export { QueryState } from './states/QueryState';

@@ -3,4 +3,4 @@ export { ClubEventsSection } from './components/ClubEventsSection';
 export { EventRow } from './components/EventRow';
 export { EventsLocationButton } from './components/EventsLocationButton';
 export { EventsSegment } from './components/EventsSegment';
-export { openMapsApp } from './externalLinks';
+export { openExternalUrl, openMapsApp } from './externalLinks';

@@ -1,1 +1,8 @@
-export const feedFeature = {};
+import en from './locales/en.json';
+import es from './locales/es.json';
+import { FeedScreen } from './screens/FeedScreen';
+
+export const feedFeature = {
+  screens: [{ name: 'Feed', component: FeedScreen, path: '/feed' }],
+  locales: { en, es },
+};

@@ -1,1 +1,2 @@
 export { PlayerTrophiesSection } from './components/PlayerTrophiesSection';
+export { TrophyMedal } from './components/TrophyMedal';

@@ -29,6 +29,18 @@ describe('EventDetailScreen', () => {
     expect(await screen.findByText('Elena, Tomás and 12 others saved this')).toBeOnTheScreen();
   });
 
+  it('opens the report form for the event', async () => {
+    const { getCurrentRoute } = await renderDetail();
+
+    await pressButton('Options for Winter Clay Open');
+    await pressButton('Report event');
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Report',
+      params: { subjectType: 'event', subjectId: 'event-open' },
+    });
+  });
+
   it('opens an https sign-up link in the in-app browser', async () => {
     const { getCurrentRoute } = await renderDetail();
 

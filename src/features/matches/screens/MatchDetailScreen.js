@@ -1,8 +1,11 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetMatchQuery } from '../../../api';
 import { Card, EmptyState, IconButton, QueryState, Screen, Skeleton } from '../../../components';
-import { useOpenTab } from '../../../hooks';
+import { useOpenTab, useScreenRefresh } from '../../../hooks';
+import { CommentComposer, CommentList } from '../../comments';
+import { AddOpponentCard } from '../../friends';
 import { MatchResultSection } from '../../results';
 import { AnswerButtons } from '../components/AnswerButtons';
 import { ClashWarning } from '../components/ClashWarning';
@@ -23,6 +26,8 @@ export function MatchDetailScreen({ route }) {
   const openTab = useOpenTab();
   const shareMatch = useShareMatch();
   const matchQuery = useGetMatchQuery({ id: route.params.matchId });
+  const refreshScreen = useScreenRefresh(matchQuery, ['Comments', 'Players']);
+  const scrollRef = useRef(null);
   const match = matchQuery.currentData;
 
   if (matchQuery.error?.status === 404) {
@@ -44,8 +49,19 @@ export function MatchDetailScreen({ route }) {
       onPress={() => shareMatch(match)}
     />
   );
+  // The new comment is laid out by the next frame.
+  const scrollToNewComment = () => requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  const composer = match?.allowedActions.includes('comment') && (
+    <CommentComposer matchId={match.id} onPost={scrollToNewComment} />
+  );
   return (
-    <Screen title={t('detail.title')} headerRight={shareButton} onRefresh={matchQuery.refetch}>
+    <Screen
+      title={t('detail.title')}
+      headerRight={shareButton}
+      footer={composer}
+      scrollRef={scrollRef}
+      onRefresh={refreshScreen}
+    >
       <QueryState query={matchQuery} skeleton={<Skeleton shape="detail" height={230} />}>
         {() => <MatchDetail match={match} />}
       </QueryState>
@@ -66,6 +82,7 @@ function MatchDetail({ match }) {
       )}
       {match.clash && !isAllowed('acceptProposal') && <ClashWarning clash={match.clash} />}
       {isAllowed('accept') && <AnswerButtons match={match} />}
+      <AddOpponentCard match={match} />
       <MatchOptions match={match} />
       {isAllowed('cancel') && (
         <MatchActionButton
@@ -76,6 +93,7 @@ function MatchDetail({ match }) {
         />
       )}
       <RematchButton match={match} />
+      <CommentList match={match} />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { api, useGetPlayerQuery } from '../../../api';
+import { useGetPlayerQuery } from '../../../api';
 import {
   Button,
   CoverScreen,
@@ -10,35 +9,35 @@ import {
   Row,
   Skeleton,
 } from '../../../components';
-import { useCurrentUser } from '../../../hooks';
+import { useCurrentUser, useScreenRefresh } from '../../../hooks';
+import { FriendButton, FriendshipCard } from '../../friends';
 import { ProfileAvatar, ProfileSummary } from '../../profile';
+import { PlayerMenuButton } from '../../safety';
 import { PlayerStatsSection } from '../../stats';
 import { PlayerTrophiesSection } from '../../trophies';
 import { PlayerAvailability } from '../components/PlayerAvailability';
 
 export function PlayerProfileScreen({ navigation, route }) {
   const { t } = useTranslation('players');
-  const dispatch = useDispatch();
   const { playerId } = route.params;
   const isCurrentUser = useCurrentUser().id === playerId;
   const playerQuery = useGetPlayerQuery({ id: playerId });
   const player = getQueryStatus(playerQuery) === 'ready' ? playerQuery.currentData : null;
   const hasActions = player !== null && !isCurrentUser;
-
-  function refreshPlayer() {
-    dispatch(api.util.invalidateTags(['Results', 'Trophies']));
-    return playerQuery.refetch();
-  }
+  const hasFriendRequest = player?.friendship === 'received';
+  const refreshPlayer = useScreenRefresh(playerQuery, ['Results', 'Trophies']);
 
   return (
     <CoverScreen
       title={player?.displayName}
       surface={player?.surface}
       coverHeight={124}
+      headerRight={hasActions && <PlayerMenuButton player={player} onBlocked={navigation.goBack} />}
       onRefresh={refreshPlayer}
       footer={
         hasActions && (
           <Row>
+            {!hasFriendRequest && <FriendButton player={player} />}
             <Button
               label={t('challenge')}
               icon="tennis"
@@ -54,6 +53,7 @@ export function PlayerProfileScreen({ navigation, route }) {
         {() => (
           <>
             <ProfileSummary player={player} />
+            {hasFriendRequest && <FriendshipCard player={player} />}
             <PlayerStatsSection playerId={playerId} />
             <PlayerTrophiesSection playerId={playerId} />
             <PlayerAvailability player={player} isCurrentUser={isCurrentUser} />

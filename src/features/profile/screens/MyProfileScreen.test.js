@@ -8,6 +8,7 @@ test.each([
   ['Stats', 'Stats'],
   ['Results', 'ResultsGrid'],
   ['Trophies & prizes', 'Trophies'],
+  ['Friends', 'Friends'],
   ['Settings', 'Settings'],
 ])('"%s" opens the %s route', async (buttonName, expectedRouteName) => {
   const { getCurrentRoute } = await renderWithProviders(<MyProfileScreen />);

@@ -1,0 +1,64 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { object } from 'yup';
+import { IconButton, Row, TextField, useDiscardGuard, useHaptics } from '../../../components';
+import { sizes } from '../../../theme';
+import { createTextSchema } from '../../../utils';
+import { postComment } from '../commentThunks';
+
+const MAX_COMMENT_LENGTH = 300;
+const resolver = yupResolver(object({ text: createTextSchema({ maxLength: MAX_COMMENT_LENGTH }) }));
+
+export function CommentComposer({ matchId, onPost }) {
+  const { t } = useTranslation('comments');
+  const dispatch = useDispatch();
+  const { triggerSelection } = useHaptics();
+  const { control, handleSubmit, reset } = useForm({
+    resolver,
+    mode: 'onChange',
+    defaultValues: { text: '' },
+  });
+  const hasText = useWatch({ control, name: 'text' }).trim() !== '';
+  useDiscardGuard(hasText);
+
+  function submitComment({ text }) {
+    dispatch(postComment({ matchId, text }));
+    reset();
+    triggerSelection();
+    onPost();
+  }
+
+  return (
+    <Row align="flex-start">
+      <TextField
+        control={control}
+        name="text"
+        label={t('add')}
+        maxLength={MAX_COMMENT_LENGTH}
+        isLabelHidden
+        isRound
+        multiline
+        style={styles.field}
+        inputStyle={hasText ? styles.filledInput : styles.emptyInput}
+      />
+      <IconButton
+        icon="send"
+        label={t('send')}
+        variant="primary"
+        isDisabled={!hasText}
+        onPress={handleSubmit(submitComment)}
+        style={styles.sendButton}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+  emptyInput: { height: sizes.input - 2, paddingBottom: 0, textAlignVertical: 'top' },
+  filledInput: { maxHeight: 120 },
+  sendButton: { marginTop: (sizes.input - sizes.touchTarget) / 2 },
+});

@@ -1,0 +1,2 @@
+export { CommentComposer } from './components/CommentComposer';
+export { CommentList } from './components/CommentList';

@@ -1,0 +1,3 @@
+export { AddOpponentCard } from './components/AddOpponentCard';
+export { FriendButton } from './components/FriendButton';
+export { FriendshipCard } from './components/FriendshipCard';

@@ -1,0 +1,10 @@
+import { api, definePagedEndpoint } from '../../api';
+
+export const { useListBlockedPlayersInfiniteQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    listBlockedPlayers: definePagedEndpoint(build, {
+      query: () => ({ url: '/blocks' }),
+      providesTags: ['Friends'],
+    }),
+  }),
+});
