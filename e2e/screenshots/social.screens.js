@@ -1,5 +1,6 @@
 import { setOffline } from '../support/appActions';
 import { defineScreens } from '../support/defineScreens';
+import { createFriendship, createMatchWithViewer } from '../support/socialData';
 
 const LIST_STATES = ['loading', 'error', 'offline', 'empty'];
 
@@ -44,6 +45,15 @@ defineScreens([
     },
   },
   { name: 'social-feed', path: '/feed', states: LIST_STATES },
+  {
+    name: 'social-feed-trophy',
+    login: 'demo-34',
+    path: async ({ account, createPlayer }) => {
+      const { ana } = await createMatchWithViewer(createPlayer);
+      await createFriendship(account, ana);
+      return '/feed';
+    },
+  },
   {
     name: 'social-home',
     path: '/home',

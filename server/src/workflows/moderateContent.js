@@ -9,7 +9,7 @@ import { deleteSubjectReports } from '../features/safety/reportQueries.js';
 import { getPlayerWithProfile } from '../features/safety/service.js';
 import { createProblem } from '../problems/index.js';
 import { cancelFutureBookings } from './cancelBooking.js';
-import { cancelMatchesBetween } from './closeMatch.js';
+import { cancelFutureMatches } from './closeMatch.js';
 
 const NEUTRAL_DISPLAY_NAMES = { en: 'Player', es: 'Tenista' };
 
@@ -45,7 +45,7 @@ async function changeAccountStatus({ db }, { userId, expectedStatus, status }) {
 
 export function suspendAccount(outerContext, { userId }) {
   return runInTransaction(outerContext, async (context) => {
-    await cancelMatchesBetween(context, { userId });
+    await cancelFutureMatches(context, { userId });
     await cancelFutureBookings(context, { userId });
     await changeAccountStatus(context, { userId, expectedStatus: 'active', status: 'suspended' });
     await revokeUserSessions(context, { userId });

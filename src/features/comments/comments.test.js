@@ -26,7 +26,7 @@ function CommentsHarness({ match }) {
     <>
       <PendingCommentSender />
       <CommentList match={match} />
-      <CommentComposer matchId={match.id} onPost={jest.fn()} />
+      <CommentComposer matchId={match.id} onRevealComment={jest.fn()} />
     </>
   );
 }

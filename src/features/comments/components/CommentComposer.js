@@ -12,7 +12,8 @@ import { postComment } from '../commentThunks';
 const MAX_COMMENT_LENGTH = 300;
 const resolver = yupResolver(object({ text: createTextSchema({ maxLength: MAX_COMMENT_LENGTH }) }));
 
-export function CommentComposer({ matchId, onPost }) {
+/** `onRevealComment` scrolls to the end of the comments. */
+export function CommentComposer({ matchId, onRevealComment }) {
   const { t } = useTranslation('comments');
   const dispatch = useDispatch();
   const { triggerSelection } = useHaptics();
@@ -24,11 +25,14 @@ export function CommentComposer({ matchId, onPost }) {
   const hasText = useWatch({ control, name: 'text' }).trim() !== '';
   useDiscardGuard(hasText);
 
-  function submitComment({ text }) {
-    dispatch(postComment({ matchId, text }));
+  async function submitComment({ text }) {
+    const firstAttempt = dispatch(postComment({ matchId, text }));
     reset();
     triggerSelection();
-    onPost();
+    onRevealComment();
+    await firstAttempt;
+    // The row of a comment that was not sent has grown by its status and buttons.
+    onRevealComment();
   }
 
   return (

@@ -23,7 +23,7 @@ export function CommentLayout({ author, caption, text, action, children }) {
           <Text variant="control" numberOfLines={1} style={styles.name}>
             {author.displayName}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" style={styles.caption}>
             {caption}
           </Text>
         </Row>
@@ -40,4 +40,5 @@ const styles = StyleSheet.create({
   avatar: { width: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
   texts: { paddingVertical: 2 },
   name: { flexShrink: 1 },
+  caption: { flexShrink: 0 },
 });

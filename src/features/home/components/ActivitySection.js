@@ -15,10 +15,9 @@ export function ActivitySection({ activity }) {
         actionLabel={hasActivity && t('common:actions.seeAll')}
         onAction={() => navigation.navigate('Feed')}
       />
-      {activity.map((item) => (
-        <ActivityItem key={item.id} item={item} />
-      ))}
-      {!hasActivity && (
+      {hasActivity ? (
+        activity.map((item) => <ActivityItem key={item.id} item={item} />)
+      ) : (
         <EmptyState
           isCompact
           icon="account-multiple-outline"

@@ -52,7 +52,7 @@ export function MatchDetailScreen({ route }) {
   // The new comment is laid out by the next frame.
   const scrollToNewComment = () => requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
   const composer = match?.allowedActions.includes('comment') && (
-    <CommentComposer matchId={match.id} onPost={scrollToNewComment} />
+    <CommentComposer matchId={match.id} onRevealComment={scrollToNewComment} />
   );
   return (
     <Screen

@@ -37,7 +37,7 @@ export function PlayerProfileScreen({ navigation, route }) {
       footer={
         hasActions && (
           <Row>
-            {!hasFriendRequest && <FriendButton player={player} />}
+            {!hasFriendRequest && <FriendButton player={player} isFlexible />}
             <Button
               label={t('challenge')}
               icon="tennis"
