@@ -72,7 +72,7 @@ test.describe('a member with 2 future bookings who confirms a third', () => {
   test('is refused with a limit message that lists both', async () => {
     const sheet = page.getByRole('dialog', { name: 'You already have 2 bookings' });
 
-    await expect(sheet).toContainText(/17:00–18:00.*19:00–20:00/);
+    await expect(sheet).toContainText(/17:00–18:00.*19:00–20:00/s);
   });
 
   test('gets the slot after cancelling one from the limit message', async () => {
