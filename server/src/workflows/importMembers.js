@@ -31,7 +31,7 @@ async function refreshInvitations(context, { clubId, invitedRows }) {
 export function importMembers(outerContext, { clubId, adminId, source, selections, locale }) {
   return runAsClubAdmin(outerContext, { clubId, adminId }, async (context, club) => {
     const list = await readMemberList(source);
-    const rows = await classifyMemberList(context, { club, adminId, entries: list.entries });
+    const rows = await classifyMemberList(context, { club, adminId, list });
     const { playerRows, memberRows, invitedRows, newRows } = planImport({ rows, selections });
 
     const entries = playerRows.map(toMembershipEntry);

@@ -44,8 +44,8 @@ test('findNameMatches returns the same indexes as a pairwise comparison', () => 
         .slice(0, limit),
     );
     const indexes = findNameMatches({
-      names: names.map(joinWords),
-      candidateNames: candidates.map(joinWords),
+      searchNames: names.map(joinWords),
+      candidateSearchNames: candidates.map(joinWords),
       limit,
     });
     assert.deepEqual(indexes, expectedIndexes);

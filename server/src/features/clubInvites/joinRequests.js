@@ -3,6 +3,7 @@ import { notifyClubChange, publishAdminUpdate } from '../clubs/clubNotification.
 import { assertClubAdmin } from '../clubs/service.js';
 import { findNameMatches } from '../members/nameMatching.js';
 import { listAdminIds } from '../members/queries.js';
+import { buildSearchName } from '../players/nameSearch.js';
 import { listAllInvitations } from './invitationQueries.js';
 import {
   insertInvitationLinks,
@@ -21,8 +22,8 @@ function getCursorValues(joinRequest) {
 /** Stores the name matches when either side is created, so that listing requests compares nothing. */
 export function linkMatchingInvitations(context, { joinRequests, invitations }) {
   const matches = findNameMatches({
-    names: joinRequests.map((joinRequest) => joinRequest.player.displayName),
-    candidateNames: invitations.map((invitation) => invitation.listedName),
+    searchNames: joinRequests.map(({ player }) => buildSearchName(player.displayName)),
+    candidateSearchNames: invitations.map(({ listedName }) => buildSearchName(listedName)),
     limit: MAX_MATCHING_INVITATIONS,
   });
   const links = joinRequests.flatMap((joinRequest, requestIndex) =>

@@ -45,8 +45,8 @@ function markRegistered(rows, registeredPeople) {
 
 function findCandidates(rows, players) {
   const matches = findNameMatches({
-    names: rows.map((row) => row.listedName),
-    candidateNames: players.map((player) => player.displayName),
+    searchNames: rows.map((row) => row.searchName),
+    candidateSearchNames: players.map((player) => player.searchName),
     limit: MAX_CANDIDATES,
   });
   return matches.map((playerIndexes) => playerIndexes.map((index) => players[index]));

@@ -1,30 +1,35 @@
 import { listRegisteredPeople } from '../clubInvites/invitations.js';
 import { assertClubAdmin } from '../clubs/service.js';
 import { listAddablePlayersNearby } from '../members/candidateQueries.js';
-import { toCandidate } from '../members/candidates.js';
+import { getCandidatesById, toCandidate } from '../members/candidates.js';
+import { buildSearchName } from '../players/nameSearch.js';
 import { classifyEntries } from './classifyEntries.js';
 import { readMemberList } from './readMemberList.js';
 
 const SUGGESTION_RADIUS_KM = 50;
 
-export async function classifyMemberList(context, { club, adminId, entries }) {
+export async function classifyMemberList(context, { club, adminId, list }) {
+  const entries = list.entries.map((entry) => ({
+    ...entry,
+    searchName: buildSearchName(entry.listedName),
+  }));
   const registeredPeople = await listRegisteredPeople(context, { clubId: club.id });
   const nearbyPlayers = await listAddablePlayersNearby(context.db, {
     club,
     adminId,
     radiusKm: SUGGESTION_RADIUS_KM,
-    names: entries.map((entry) => entry.listedName),
+    searchNames: entries.map((entry) => entry.searchName),
   });
   return classifyEntries({ entries, registeredPeople, nearbyPlayers });
 }
 
-function toPreviewRow(row) {
+function toPreviewRow(row, candidatesById) {
   return {
     rowNumber: row.rowNumber,
     name: row.listedName,
     memberNumber: row.memberNumber,
     status: row.status,
-    candidates: row.candidates.map(toCandidate),
+    candidates: row.candidates.map(({ id }) => toCandidate(candidatesById.get(id))),
     recognizedName: row.member?.displayName ?? row.invitation?.listedName,
     otherRowNumber: row.otherRowNumber,
     cause: row.cause,
@@ -34,7 +39,9 @@ function toPreviewRow(row) {
 /** `source` is `{ buffer }` or `{ text }`. */
 export async function previewMemberImport(context, { clubId, adminId, source }) {
   const club = await assertClubAdmin(context, { clubId, userId: adminId });
-  const { entries, sheetName } = await readMemberList(source);
-  const rows = await classifyMemberList(context, { club, adminId, entries });
-  return { rows: rows.map(toPreviewRow), sheetName };
+  const list = await readMemberList(source);
+  const rows = await classifyMemberList(context, { club, adminId, list });
+  const userIds = rows.flatMap((row) => row.candidates.map(({ id }) => id));
+  const candidatesById = await getCandidatesById(context, { clubId, adminId, userIds });
+  return { rows: rows.map((row) => toPreviewRow(row, candidatesById)), sheetName: list.sheetName };
 }

@@ -2,18 +2,18 @@ import { createProblem } from '../../problems/index.js';
 import { assertClubAdmin } from '../clubs/service.js';
 import { searchPlayersByName } from '../players/nameSearch.js';
 import { toPlayerSummary } from '../players/playerSummary.js';
-import { listMembershipStates } from './candidateQueries.js';
+import { listPlayersWithMembership } from './candidateQueries.js';
 
 // Players within this distance are sorted by it. The others follow them, by name.
 const SORT_RADIUS_KM = 200;
 
 export function toCandidate(player) {
-  return { ...toPlayerSummary(player), city: player.city, membership: player.membership ?? 'none' };
+  return { ...toPlayerSummary(player), city: player.city, membership: player.membership };
 }
 
-async function getStatesByUserId(context, params) {
-  const states = await listMembershipStates(context.db, params);
-  return new Map(states.map((state) => [state.id, state]));
+export async function getCandidatesById(context, { clubId, adminId, userIds }) {
+  const players = await listPlayersWithMembership(context.db, { clubId, adminId, userIds });
+  return new Map(players.map((player) => [player.id, player]));
 }
 
 export async function listMemberCandidates(context, { clubId, adminId, name, cursor, limit }) {
@@ -26,23 +26,21 @@ export async function listMemberCandidates(context, { clubId, adminId, name, cur
     limit,
   });
   const userIds = players.map((player) => player.id);
-  const statesByUserId = await getStatesByUserId(context, { clubId, adminId, userIds });
-  const items = players.map((player) =>
-    toCandidate({ ...player, ...statesByUserId.get(player.id) }),
-  );
+  const candidatesById = await getCandidatesById(context, { clubId, adminId, userIds });
+  const items = players.map((player) => toCandidate(candidatesById.get(player.id)));
   return { items, nextCursor };
 }
 
 /** Throws unless each of `userIds` is a member already, or a visible player who has not left. */
 export async function assertAddablePlayers(context, { clubId, adminId, userIds }) {
-  const statesByUserId = await getStatesByUserId(context, { clubId, adminId, userIds });
+  const candidatesById = await getCandidatesById(context, { clubId, adminId, userIds });
   for (const userId of userIds) {
-    const state = statesByUserId.get(userId);
-    if (!state || (!state.isVisible && state.membership !== 'member')) {
+    const candidate = candidatesById.get(userId);
+    if (!candidate || (!candidate.isVisible && candidate.membership !== 'member')) {
       throw createProblem('PLAYER_NOT_FOUND', { userId });
     }
-    if (state.membership === 'left') {
-      throw createProblem('PLAYER_LEFT_CLUB', { userId, personName: state.displayName });
+    if (candidate.membership === 'left') {
+      throw createProblem('PLAYER_LEFT_CLUB', { userId, personName: candidate.displayName });
     }
   }
 }

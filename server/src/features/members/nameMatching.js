@@ -1,17 +1,19 @@
 import { normalizeSearchText } from '../../utils/text.js';
+import { buildSearchName } from '../players/nameSearch.js';
 
 const MIN_MATCHING_WORDS = 2;
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
 /** Splits a name into lower-case, unaccented words. "O'Connor" is one word, "Jean-Luc" two. */
 export function splitNameWords(name) {
-  return normalizeSearchText(name).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return normalizeSearchText(name).match(WORD_PATTERN) ?? [];
 }
 
-/** Groups the indexes of `names` by their sorted words, so that namesakes are compared once. */
-function groupNamesakes(names) {
+/** Groups the indexes of `searchNames` by their sorted words, to compare namesakes once. */
+function groupNamesakes(searchNames) {
   const groupsByKey = new Map();
-  names.forEach((name, index) => {
-    const words = splitNameWords(name).sort();
+  searchNames.forEach((searchName, index) => {
+    const words = (searchName.match(WORD_PATTERN) ?? []).sort();
     const key = words.join(' ');
     if (!groupsByKey.has(key)) {
       groupsByKey.set(key, { words, indexes: [] });
@@ -53,13 +55,13 @@ function findContainedGroups(trie, words) {
 
 /**
  * Two names match when the longer contains every word of the shorter, which has two or more,
- * regardless of case, accents and word order.
+ * regardless of case, accents and word order. Both lists hold results of buildSearchName.
  *
- * @returns {number[][]} For each of `names`, the lowest `limit` indexes of matching `candidateNames`.
+ * @returns {number[][]} For each name, the lowest `limit` indexes of the matching candidates.
  */
-export function findNameMatches({ names, candidateNames, limit }) {
-  const groups = groupNamesakes(names);
-  const candidateGroups = groupNamesakes(candidateNames);
+export function findNameMatches({ searchNames, candidateSearchNames, limit }) {
+  const groups = groupNamesakes(searchNames);
+  const candidateGroups = groupNamesakes(candidateSearchNames);
 
   const candidateTrie = buildWordTrie(candidateGroups);
   const matchesByGroup = new Map(
@@ -72,7 +74,7 @@ export function findNameMatches({ names, candidateNames, limit }) {
     }
   }
 
-  const matches = names.map(() => []);
+  const matches = searchNames.map(() => []);
   for (const [group, matchingGroups] of matchesByGroup) {
     const candidateIndexes = [...matchingGroups]
       .flatMap((matchingGroup) => matchingGroup.indexes.slice(0, limit))
@@ -86,7 +88,12 @@ export function findNameMatches({ names, candidateNames, limit }) {
 }
 
 export function isNameMatch(name, otherName) {
-  return findNameMatches({ names: [name], candidateNames: [otherName], limit: 1 })[0].length > 0;
+  const [matches] = findNameMatches({
+    searchNames: [buildSearchName(name)],
+    candidateSearchNames: [buildSearchName(otherName)],
+    limit: 1,
+  });
+  return matches.length > 0;
 }
 
 /** For each list of matches, returns its only match if no other list has it, and otherwise null. */

@@ -91,7 +91,7 @@ export function listMemberPage(db, { clubId, name, after, limit }) {
 export function listAllMembers(db, { clubId }) {
   return queryRows(
     db,
-    `SELECT m.user_id AS id, u.display_name, u.level, u.status, u.city,
+    `SELECT m.user_id AS id, u.display_name, u.search_name,
        m.is_admin, m.listed_name, m.member_number, m.added_at
      FROM memberships m
      JOIN users u ON u.id = m.user_id
