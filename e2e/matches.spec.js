@@ -41,7 +41,7 @@ test("a challenge from a profile reaches the opponent's screen and notifies them
   await pressButton(page, 'Challenge');
   await pressButton(page, 'Send invitation');
 
-  await expectVisibleText(opponentPage, 'Challenges you');
+  await expect(opponentPage.getByRole('button', { name: /Challenges you/ })).toBeVisible();
   expect((await waitForNotification(opponentPage)).title).toBe('Ana Soler challenges you');
 });
 
