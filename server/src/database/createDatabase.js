@@ -5,7 +5,17 @@ import { memoize } from '../utils/memoize.js';
 export const CONNECTION_TIMEOUT_MS = 5000;
 const ACQUIRE_TIMEOUT_MS = 10_000;
 
-const toCamelCase = memoize((name) => name.replace(/_([a-z])/g, (_, first) => first.toUpperCase()));
+const SESSION_SETTINGS = [
+  'timezone=UTC',
+  // JIT compilation takes longer than any of the server's queries.
+  'jit=off',
+  // With the default of 4, meant for spinning disks, the planner sorts a whole list for one page.
+  'random_page_cost=1.1',
+];
+
+export const toCamelCase = memoize((name) =>
+  name.replace(/_([a-z])/g, (_, first) => first.toUpperCase()),
+);
 const toSnakeCase = memoize((name) => name.replace(/[A-Z]/g, (first) => `_${first.toLowerCase()}`));
 
 const types = new pg.TypeOverrides();
@@ -27,7 +37,8 @@ export function convertRow(row) {
 // knex passes the rows of a builder, the single row of `first()` or the pg result of `raw()`.
 function convertResponse(response) {
   if (response instanceof pg.Result) {
-    return { rows: response.rows.map(convertRow), rowCount: response.rowCount };
+    const { rows, rowCount, fields } = response;
+    return { rows: rows.map(convertRow), rowCount, fields };
   }
   return Array.isArray(response) ? response.map(convertRow) : convertRow(response);
 }
@@ -40,8 +51,7 @@ export function createDatabase({ databaseUrl, databasePoolSize }) {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,
-      // JIT compilation takes longer than any of the server's queries.
-      options: '-c jit=off -c timezone=UTC',
+      options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
       types,
     },
     pool: { min: 0, max: databasePoolSize },
