@@ -35,6 +35,41 @@ export async function up(knex) {
       WHERE recovery_code_hash IS NOT NULL;
     CREATE INDEX users_opponent_search_index ON users (city_id, level, last_active_on DESC, id DESC)
       INCLUDE (match_start_minutes) WHERE status = 'active';
+    CREATE INDEX users_inactive_index ON users (id) WHERE status <> 'active';
+
+    -- The match_start_minutes of the players of a city and level, so that an overlap search skips
+    -- the cities where nobody is free. Minutes are never removed: a stale one only costs a scan.
+    CREATE TABLE city_availability (
+      city_id integer NOT NULL,
+      level text NOT NULL,
+      -- Minutes of at least one player.
+      any_minutes int4multirange NOT NULL,
+      -- Minutes of at least two players, for a search by a player who is one of them.
+      shared_minutes int4multirange NOT NULL DEFAULT '{}',
+      PRIMARY KEY (city_id, level)
+    );
+
+    CREATE FUNCTION extend_city_availability() RETURNS trigger LANGUAGE plpgsql AS $$
+    DECLARE
+      added_minutes int4multirange := NEW.match_start_minutes;
+    BEGIN
+      IF (OLD.city_id, OLD.level) = (NEW.city_id, NEW.level) THEN
+        added_minutes := added_minutes - OLD.match_start_minutes;
+      END IF;
+      INSERT INTO city_availability AS stored (city_id, level, any_minutes)
+      SELECT NEW.city_id, NEW.level, added_minutes
+      WHERE NOT EXISTS (
+        SELECT FROM city_availability
+        WHERE city_id = NEW.city_id AND level = NEW.level AND shared_minutes @> added_minutes)
+      ON CONFLICT (city_id, level) DO UPDATE SET
+        any_minutes = stored.any_minutes + added_minutes,
+        shared_minutes = stored.shared_minutes + stored.any_minutes * added_minutes;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER users_city_availability_trigger
+      AFTER INSERT OR UPDATE OF city_id, level, match_start_minutes ON users
+      FOR EACH ROW WHEN (NEW.city_id IS NOT NULL AND NEW.level IS NOT NULL)
+      EXECUTE FUNCTION extend_city_availability();
 
     -- One row for each word of an active player's name, so that a word prefix is one index range.
     CREATE TABLE user_name_words (
@@ -70,5 +105,8 @@ export async function up(knex) {
 }
 
 export async function down(knex) {
-  await knex.raw('DROP TABLE user_name_words, users; DROP FUNCTION index_user_name');
+  await knex.raw(`
+    DROP TABLE user_name_words, city_availability, users;
+    DROP FUNCTION index_user_name, extend_city_availability;
+  `);
 }

@@ -47,7 +47,8 @@ export async function up(knex) {
       PRIMARY KEY (club_id, user_id)
     );
     CREATE INDEX memberships_user_index ON memberships (user_id);
-    CREATE INDEX memberships_name_index ON memberships (club_id, player_search_name, user_id);
+    CREATE INDEX memberships_name_index ON memberships (club_id, player_search_name, user_id)
+      INCLUDE (listed_search_text);
     CREATE INDEX memberships_admin_index ON memberships (club_id) WHERE is_admin;
 
     CREATE FUNCTION copy_search_name_to_memberships() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -39,7 +39,7 @@ export async function up(knex) {
       WHERE state IN ('invited', 'accepted', 'pending_validation', 'disputed');
     CREATE INDEX matches_pair_index ON matches (creator_id, opponent_id, scheduled_at, id);
     CREATE INDEX matches_open_index ON matches (open_city_id, creator_level, scheduled_at, id)
-      WHERE is_open AND state = 'invited';
+      INCLUDE (open_radius_km, creator_id) WHERE is_open AND state = 'invited';
     CREATE UNIQUE INDEX matches_booking_index ON matches (booking_id) WHERE booking_id IS NOT NULL;
     CREATE UNIQUE INDEX matches_idempotency_index ON matches (creator_id, idempotency_key)
       WHERE idempotency_key IS NOT NULL;

@@ -9,6 +9,8 @@ export async function up(knex) {
       title text NOT NULL,
       description text NOT NULL DEFAULT '',
       search_text text NOT NULL,
+      -- A normalized copy of clubs.name, so that a text search joins no club.
+      club_search_name text NOT NULL,
       starts_at timestamptz NOT NULL,
       ends_at timestamptz CHECK (ends_at > starts_at),
       -- ends_at, or the club-local midnight after starts_at when ends_at is null.
@@ -43,6 +45,22 @@ export async function up(knex) {
     CREATE TRIGGER clubs_location_trigger AFTER UPDATE OF lat, lon ON clubs
       FOR EACH ROW EXECUTE FUNCTION copy_club_location_to_events();
 
+    CREATE FUNCTION set_event_club_name() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      SELECT lower(unaccent(name)) INTO NEW.club_search_name FROM clubs WHERE id = NEW.club_id;
+      RETURN NEW;
+    END $$;
+    CREATE TRIGGER events_club_name_trigger BEFORE INSERT ON events
+      FOR EACH ROW EXECUTE FUNCTION set_event_club_name();
+
+    CREATE FUNCTION copy_club_name_to_events() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      UPDATE events SET club_search_name = lower(unaccent(NEW.name)) WHERE club_id = NEW.id;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER clubs_name_trigger AFTER UPDATE OF name ON clubs
+      FOR EACH ROW EXECUTE FUNCTION copy_club_name_to_events();
+
     CREATE TABLE event_saves (
       event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
       user_id uuid NOT NULL REFERENCES users,
@@ -62,7 +80,7 @@ export async function up(knex) {
 
 export async function down(knex) {
   await knex.raw(`
-    DROP FUNCTION copy_club_location_to_events CASCADE;
+    DROP FUNCTION copy_club_location_to_events, copy_club_name_to_events, set_event_club_name CASCADE;
     DROP INDEX clubs_map_index;
     DROP TABLE event_digests, event_saves, events;
   `);

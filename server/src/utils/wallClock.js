@@ -8,13 +8,17 @@ import { memoize } from './memoize.js';
 // UTC offsets change only on a quarter hour.
 const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
 
-const lookUpOffsetMs = memoize((key) => {
-  const [timeZone, intervalIndex] = key.split(' ');
-  return IANAZone.create(timeZone).offset(Number(intervalIndex) * OFFSET_INTERVAL_MS) * MINUTE_MS;
-}, 50_000);
+const MAX_INTERVALS_PER_ZONE = 4000;
+
+const getOffsetLookup = memoize((timeZone) => {
+  const zone = IANAZone.create(timeZone);
+  const lookUpOffsetMs = (intervalIndex) =>
+    zone.offset(intervalIndex * OFFSET_INTERVAL_MS) * MINUTE_MS;
+  return memoize(lookUpOffsetMs, MAX_INTERVALS_PER_ZONE);
+}, 500);
 
 function getOffsetMs(instantMs, timeZone) {
-  return lookUpOffsetMs(`${timeZone} ${Math.floor(instantMs / OFFSET_INTERVAL_MS)}`);
+  return getOffsetLookup(timeZone)(Math.floor(instantMs / OFFSET_INTERVAL_MS));
 }
 
 export function toWallClockMs(instantMs, timeZone) {

@@ -141,6 +141,13 @@ describe('GET /events', () => {
     });
   }
 
+  it('matches the new name of a renamed club', async () => {
+    await postEvent('Open 500');
+    await server.db('clubs').where({ id: club.id }).update({ name: 'Club Peñalara' });
+
+    assert.deepEqual(await listTitles({ query: 'penalara' }), ['Open 500']);
+  });
+
   it('lists saved events at any distance with saved=true', async () => {
     await postEvent('Near');
     await saveTestEvent(server, {

@@ -5,6 +5,7 @@ import { listAllPages } from '../support/listAllPages.js';
 import { createTestMatch } from '../support/matchFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import {
+  buildTestProfile,
   createTestAccount,
   createTestBlock,
   createTestUser,
@@ -155,6 +156,28 @@ describe('overlap filter', () => {
       await createPlayer('Bea', { availability: [block] });
 
       assert.deepEqual(await listNames(viewer, { overlap: true }), expectedNames);
+    });
+  }
+
+  test('finds the only player of a neighbouring city', async () => {
+    const viewer = await createPlayer('Ana');
+    await createPlayer('Bea', { city: 'Getafe' });
+
+    assert.deepEqual(await listNames(viewer, { overlap: true }), ['Bea']);
+  });
+
+  for (const [field, earlierValue] of [
+    ['availability', [{ day: 1, start: '09:00', end: '13:00' }]],
+    ['city', 'Sevilla'],
+    ['level', 'pro'],
+  ]) {
+    test(`finds a player who changed ${field} to the caller's`, async () => {
+      const viewer = await createPlayer('Ana');
+      const player = await createPlayer('Bea', { [field]: earlierValue });
+      const profile = buildTestProfile({ displayName: 'Bea' });
+      await server.requestAs(player).put('/me/profile').send(profile).expect(200);
+
+      assert.deepEqual(await listNames(viewer, { overlap: true }), ['Bea']);
     });
   }
 

@@ -16,7 +16,9 @@ export async function listCourtSchedules(db, { clubId, start, end }) {
      )
      SELECT ${COURT_COLUMNS},
        (SELECT coalesce(json_agg(booking ORDER BY start), '[]') FROM (
-          SELECT id, user_id AS "userId", starts_at AS start, ends_at AS "end" FROM bookings
+          SELECT id, user_id AS "userId", date_part('epoch', starts_at) * 1000 AS start,
+            date_part('epoch', ends_at) * 1000 AS "end"
+          FROM bookings
           WHERE court_id = courts.id AND state = 'booked'
             AND tstzrange(starts_at, ends_at) && tstzrange(:start, :end)
         ) booking) AS bookings,

@@ -1,3 +1,4 @@
+import { memoize } from '../../utils/memoize.js';
 import { assertClubAdmin, assertClubMember } from '../clubs/service.js';
 import { addDays, getDayPeriod, getLocalDay } from '../courts/slots.js';
 import {
@@ -15,6 +16,10 @@ import {
   listSlotUsage,
 } from './slotStatus.js';
 
+// A day has hundreds of slot boundaries but few distinct ones, and formatting a Date is slow.
+const formatTimestamp = memoize((timestampMs) => new Date(timestampMs).toISOString());
+const formatBoundary = (instant) => formatTimestamp(instant.getTime());
+
 /** Loads one day (by default today) of `club`. Each court has its `slotUsage` and API `slots`. */
 async function loadClubDay(context, { club, requestedDay, viewerId }) {
   const now = context.clock.now();
@@ -29,8 +34,8 @@ async function loadClubDay(context, { club, requestedDay, viewerId }) {
   const courts = schedules.map((court) => {
     const slotUsage = listSlotUsage(court, day, timeZone);
     const slots = slotUsage.map((slot) => ({
-      start: slot.start,
-      end: slot.end,
+      start: formatBoundary(slot.start),
+      end: formatBoundary(slot.end),
       status: getSlotStatus(slot, { viewerId, now, isDayBookable: day <= lastBookableDay }),
       closureLabel: slot.closure?.label,
     }));
@@ -76,7 +81,10 @@ export async function getBookingsOverview(context, { clubId, userId, day }) {
       occupancyPercent: calculateOccupancyPercent(slotUsage),
       slots,
       bookings: bookings.map((booking) => ({
-        ...booking,
+        id: booking.id,
+        userId: booking.userId,
+        start: formatBoundary(booking.start),
+        end: formatBoundary(booking.end),
         memberName: namesById.get(booking.userId),
       })),
       closures,

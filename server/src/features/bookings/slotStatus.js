@@ -16,7 +16,7 @@ export function listSlotUsage(court, day, timeZone) {
 }
 
 export function getSlotStatus(slot, { viewerId, now, isDayBookable }) {
-  if (slot.start <= now) return 'past';
+  if (slot.start.getTime() <= now.getTime()) return 'past';
   if (slot.booking) return slot.booking.userId === viewerId ? 'mine' : 'booked';
   return slot.closure || !isDayBookable ? 'closed' : 'free';
 }

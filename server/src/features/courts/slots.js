@@ -36,7 +36,10 @@ export function getDayPeriod(day, timeZone) {
 
 /** Periods are half-open: one that ends at 10:00 does not overlap one that starts at 10:00. */
 export function doPeriodsOverlap(first, second) {
-  return first.start < second.end && second.start < first.end;
+  // Comparing Date objects directly is many times slower, and a day view makes thousands of calls.
+  return (
+    first.start.getTime() < second.end.getTime() && second.start.getTime() < first.end.getTime()
+  );
 }
 
 /**

@@ -15,7 +15,7 @@ const OVERLAPS_DAY_RANGE_SQL = `
   CAST(e.starts_at AT TIME ZONE c.time_zone AS date) <= :lastDay
   AND e.listed_until AT TIME ZONE c.time_zone > CAST(:firstDay AS date)`;
 
-const MATCHES_TEXT_SQL = buildNameCondition(`(e.search_text || ' ' || lower(unaccent(c.name)))`);
+const MATCHES_TEXT_SQL = buildNameCondition(`(e.search_text || ' ' || e.club_search_name)`);
 
 function buildSearchFilter({ viewer, now, kind, dayRange, text, after }) {
   const conditions = [

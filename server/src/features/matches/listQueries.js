@@ -1,6 +1,6 @@
 import { buildRadiusBindings } from '../../utils/geo.js';
 import { NEARBY_CITIES_SQL } from '../cities/queries.js';
-import { buildVisibleUserCondition } from '../players/visibility.js';
+import { buildNotBlockedCondition } from '../players/visibility.js';
 import { buildPlayerMatchesSql } from './playerMatchesSql.js';
 import { queryMatchViews } from './viewQueries.js';
 
@@ -60,18 +60,21 @@ function buildKeysetBindings(after) {
   return after ? { afterScheduledAt: after[0], afterId: after[1] } : {};
 }
 
+// Each city's candidates come from indexes alone. Only the matches of the page are read in full.
 function buildOpenMatchesSql({ after, limit }) {
   return `
-    SELECT m.* FROM (${NEARBY_CITIES_SQL}) nearby_city, LATERAL (
-      SELECT m.* FROM matches m JOIN users creator ON creator.id = m.creator_id
-      WHERE m.is_open AND m.state = 'invited' AND m.open_city_id = nearby_city.id
-        AND m.creator_level = :level AND m.scheduled_at > :now
-        AND m.open_radius_km >= nearby_city.distance_km AND m.creator_id <> :userId
-        AND ${buildVisibleUserCondition('creator', ':userId')}
-        AND ${buildKeysetCondition(after, 'ASC')}
-      ORDER BY m.scheduled_at, m.id LIMIT ${limit}
-    ) m
-    ORDER BY m.scheduled_at, m.id LIMIT ${limit}`;
+    SELECT * FROM matches WHERE id = ANY (ARRAY(
+      SELECT m.id FROM (${NEARBY_CITIES_SQL}) nearby_city, LATERAL (
+        SELECT m.id, m.scheduled_at FROM matches m
+        WHERE m.is_open AND m.state = 'invited' AND m.open_city_id = nearby_city.id
+          AND m.creator_level = :level AND m.scheduled_at > :now
+          AND m.open_radius_km >= nearby_city.distance_km AND m.creator_id <> :userId
+          AND NOT EXISTS (SELECT FROM users WHERE id = m.creator_id AND status <> 'active')
+          AND ${buildNotBlockedCondition('m.creator_id', ':userId')}
+          AND ${buildKeysetCondition(after, 'ASC')}
+        ORDER BY m.scheduled_at, m.id LIMIT ${limit}
+      ) m
+      ORDER BY m.scheduled_at, m.id LIMIT ${limit}))`;
 }
 
 function buildOpenMatchesBindings(user) {

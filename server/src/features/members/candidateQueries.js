@@ -3,7 +3,9 @@ import { buildRadiusBindings } from '../../utils/geo.js';
 import { NEARBY_CITIES_SQL } from '../cities/queries.js';
 import { buildNotBlockedCondition, buildVisibleUserCondition } from '../players/visibility.js';
 
-const IS_MEMBER_SQL = 'EXISTS (SELECT FROM memberships WHERE club_id = :clubId AND user_id = u.id)';
+// A scalar subquery, because the planner may answer EXISTS by hashing every member of the club.
+const IS_MEMBER_SQL =
+  '((SELECT true FROM memberships WHERE club_id = :clubId AND user_id = u.id) IS TRUE)';
 const HAS_LEFT_SQL =
   'EXISTS (SELECT FROM club_departures WHERE club_id = :clubId AND user_id = u.id)';
 

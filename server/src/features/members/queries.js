@@ -76,14 +76,18 @@ export function findMember(db, { clubId, userId }) {
   return queryRow(db, `${MEMBERS_SQL} AND m.user_id = :userId`, { clubId, userId });
 }
 
+/** The subquery selects the page from the name index alone, however many members it passes over. */
 export function listMemberPage(db, { clubId, name, after, limit }) {
   return queryRows(
     db,
-    `${MEMBERS_SQL}
-       ${name ? `AND ${buildNameCondition(MEMBER_SEARCH_TEXT_SQL)}` : ''}
-       ${after ? 'AND (m.player_search_name, m.user_id) > (:afterName, :afterId)' : ''}
-     ORDER BY m.player_search_name, m.user_id
-     LIMIT :limit + 1`,
+    `${MEMBERS_SQL} AND m.user_id = ANY (ARRAY(
+       SELECT m.user_id FROM memberships m
+       WHERE m.club_id = :clubId
+         ${name ? `AND ${buildNameCondition(MEMBER_SEARCH_TEXT_SQL)}` : ''}
+         ${after ? 'AND (m.player_search_name, m.user_id) > (:afterName, :afterId)' : ''}
+       ORDER BY m.player_search_name, m.user_id
+       LIMIT :limit + 1))
+     ORDER BY m.player_search_name, m.user_id`,
     { clubId, ...buildNameBindings(name ?? ''), afterName: after?.[0], afterId: after?.[1], limit },
   );
 }

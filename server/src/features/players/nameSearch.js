@@ -48,7 +48,7 @@ async function findRarestWord(db, words) {
   }
   const { prefix } = await queryRow(
     db,
-    `SELECT prefix FROM unnest(CAST(:words AS text[])) prefix
+    `SELECT prefix FROM unnest((SELECT CAST(:words AS text[]))) prefix
      ORDER BY (SELECT count(*) FROM (
        SELECT FROM user_name_words WHERE ${buildPrefixCondition('word', 'prefix')}
        ORDER BY word LIMIT ${WORD_SAMPLE_SIZE}) sample), length(prefix) DESC
@@ -58,8 +58,11 @@ async function findRarestWord(db, words) {
   return prefix;
 }
 
+// The subquery hides the prefix from the planner, which would otherwise plan every call again.
+const PREFIX_SQL = '(SELECT CAST(:prefix AS text))';
+
 // `previous_word` lists a name once when several of its words have the prefix.
-const WORD_MATCH_CONDITION = `${buildPrefixCondition('w.word', ':prefix')}
+const WORD_MATCH_CONDITION = `${buildPrefixCondition('w.word', PREFIX_SQL)}
   AND w.previous_word < :prefix
   AND ' ' || w.search_name LIKE ALL (:wordPatterns)
   AND w.user_id <> :viewerId AND ${buildNotBlockedCondition('w.user_id', ':viewerId')}`;
@@ -68,7 +71,7 @@ const WORD_MATCH_CONDITION = `${buildPrefixCondition('w.word', ':prefix')}
 function buildAfterCursorCondition(distanceSql) {
   const isAtCursorDistance = `${distanceSql} = CAST(:afterKm AS float8)`;
   return `${distanceSql} >= CAST(:afterKm AS float8) AND (w.word, w.user_id) > (
-    CASE WHEN ${isAtCursorDistance} THEN :afterWord ELSE :prefix END,
+    CASE WHEN ${isAtCursorDistance} THEN :afterWord ELSE ${PREFIX_SQL} END,
     CASE WHEN ${isAtCursorDistance} THEN :afterId ELSE uuid '${NIL_UUID}' END)`;
 }
 

@@ -31,9 +31,13 @@ const buildNearbyPlayersSql = (availabilityCondition) => `
   ORDER BY hits.distance_km, hits.last_active_on DESC, hits.id DESC`;
 
 const NEARBY_PLAYERS_SQL = buildNearbyPlayersSql('true');
-const OVERLAPPING_PLAYERS_SQL = buildNearbyPlayersSql(
-  'p.match_start_minutes && CAST(:matchStartMinutes AS int4multirange)',
-);
+// The second condition does not read `p`, so it is checked once, before the city's index scan.
+const OVERLAPPING_PLAYERS_SQL = buildNearbyPlayersSql(`
+  p.match_start_minutes && CAST(:matchStartMinutes AS int4multirange)
+  AND CAST(:matchStartMinutes AS int4multirange) && (
+    SELECT CASE WHEN (a.city_id, a.level) = (SELECT city_id, level FROM users WHERE id = :viewerId)
+      THEN a.shared_minutes ELSE a.any_minutes END
+    FROM city_availability a WHERE a.city_id = c.id AND a.level = c.level)`);
 
 /**
  * A page of the visible players of `levels` within `origin` (`{ lat, lon, radiusKm }`), nearest

@@ -82,9 +82,12 @@ function findFirstFreeTime(block, { midnightMs, timeZone, isFree }) {
  * 2 h after `now`, and at least 2 h from each of `busyTimes`.
  */
 export function listNextFreeTimes({ blocks, timeZone, now, count, busyTimes = [] }) {
+  if (blocks.length === 0) {
+    return [];
+  }
   const isFree = (instantMs) =>
-    instantMs - now >= MIN_NOTICE_MS &&
-    busyTimes.every((busyTime) => Math.abs(instantMs - busyTime) >= MIN_MATCH_GAP_MS);
+    instantMs - now.getTime() >= MIN_NOTICE_MS &&
+    busyTimes.every((busyTime) => Math.abs(instantMs - busyTime.getTime()) >= MIN_MATCH_GAP_MS);
   const todayMs = Math.floor(toWallClockMs(now.getTime(), timeZone) / DAY_MS) * DAY_MS;
   const sortedBlocks = blocks.toSorted(compareBlocks);
 
@@ -92,10 +95,12 @@ export function listNextFreeTimes({ blocks, timeZone, now, count, busyTimes = []
   for (let dayIndex = 0; dayIndex < FREE_TIME_SEARCH_DAYS && times.length < count; dayIndex += 1) {
     const midnightMs = todayMs + dayIndex * DAY_MS;
     const day = new Date(midnightMs).getUTCDay();
-    const dayTimes = sortedBlocks
-      .filter((block) => block.day === day)
-      .map((block) => findFirstFreeTime(block, { midnightMs, timeZone, isFree }));
-    times.push(...dayTimes.filter(Boolean));
+    for (const block of sortedBlocks) {
+      const time = block.day === day && findFirstFreeTime(block, { midnightMs, timeZone, isFree });
+      if (time) {
+        times.push(time);
+      }
+    }
   }
   return times.slice(0, count);
 }
