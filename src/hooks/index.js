@@ -1,3 +1,4 @@
+export { createFieldErrorHandler } from './createFieldErrorHandler';
 export { useCurrentUser } from './useCurrentUser';
 export { useIdempotencyKey } from './useIdempotencyKey';
 export { useIsOffline } from './useIsOffline';

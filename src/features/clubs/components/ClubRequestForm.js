@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { getErrorMessage, useCreateClubRequestMutation } from '../../../api';
+import { useCreateClubRequestMutation } from '../../../api';
 import { Button, Screen, Text, TextField, useDiscardGuard, useHaptics } from '../../../components';
-import { useSubmit } from '../../../hooks';
+import { createFieldErrorHandler, useSubmit } from '../../../hooks';
 import { createTextSchema } from '../../../utils';
 import { CityField, citySchema } from '../../profile';
 
@@ -36,14 +36,6 @@ export function ClubRequestForm({ rejectedRequest = {}, onSent }) {
   });
   useDiscardGuard(formState.isDirty);
 
-  function showFieldError(error) {
-    const isFieldError = error.code === 'INVALID_CONTACT_DETAILS';
-    if (isFieldError) {
-      setError('contactDetails', { message: getErrorMessage(error) }, { shouldFocus: true });
-    }
-    return isFieldError;
-  }
-
   const { submit, isPending } = useSubmit(
     async ({ city, ...fields }) => {
       const body = { ...fields, city: city.text, cityId: city.city?.id };
@@ -51,7 +43,13 @@ export function ClubRequestForm({ rejectedRequest = {}, onSent }) {
       triggerSuccess();
       await onSent();
     },
-    { onError: showFieldError },
+    {
+      onError: createFieldErrorHandler({
+        setError,
+        fieldName: 'contactDetails',
+        codes: ['INVALID_CONTACT_DETAILS'],
+      }),
+    },
   );
 
   function renderLineField(name, nextFieldName, inputProps) {

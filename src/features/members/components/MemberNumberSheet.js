@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { getErrorMessage, useUpdateMemberMutation } from '../../../api';
+import { useUpdateMemberMutation } from '../../../api';
 import { Button, Sheet, TextField } from '../../../components';
-import { useSubmit } from '../../../hooks';
+import { createFieldErrorHandler, useSubmit } from '../../../hooks';
 import { MAX_MEMBER_NUMBER_LENGTH, memberNumberSchema } from '../memberNumberSchema';
 
 const formSchema = object({ memberNumber: memberNumberSchema });
@@ -27,17 +27,18 @@ function MemberNumberForm({ clubId, member, onSaved }) {
     resolver: yupResolver(formSchema),
   });
 
-  function showFieldError(error) {
-    setError('memberNumber', { message: getErrorMessage(error) });
-    return true;
-  }
-
   const { submit, isPending } = useSubmit(
     async (body) => {
       await updateMember({ id: clubId, userId: member.id, body }).unwrap();
       onSaved();
     },
-    { onError: showFieldError },
+    {
+      onError: createFieldErrorHandler({
+        setError,
+        fieldName: 'memberNumber',
+        codes: ['MEMBER_NUMBER_TAKEN'],
+      }),
+    },
   );
 
   return (

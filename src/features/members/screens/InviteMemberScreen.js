@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { getErrorMessage, useCreateClubInvitationMutation } from '../../../api';
+import { useCreateClubInvitationMutation } from '../../../api';
 import { Button, Screen, Text, TextField, useDiscardGuard, useHaptics } from '../../../components';
-import { useSubmit } from '../../../hooks';
+import { createFieldErrorHandler, useSubmit } from '../../../hooks';
 import { createTextSchema } from '../../../utils';
 import { MAX_MEMBER_NUMBER_LENGTH, memberNumberSchema } from '../memberNumberSchema';
 import { useClubSharing } from '../useClubSharing';
@@ -34,14 +34,6 @@ export function InviteMemberScreen({ route, navigation }) {
     navigation.replace('MemberInvitation', { clubId, invitationId });
   }
 
-  function showFieldError(error) {
-    const isFieldError = ['ALREADY_INVITED', 'ALREADY_MEMBER'].includes(error.code);
-    if (isFieldError) {
-      setError('name', { message: getErrorMessage(error) });
-    }
-    return isFieldError;
-  }
-
   const { submit, isPending } = useSubmit(
     async (body) => {
       const invitation = await createInvitation({ id: clubId, body }).unwrap();
@@ -51,7 +43,13 @@ export function InviteMemberScreen({ route, navigation }) {
         await sharing.shareInvitation(invitation);
       }
     },
-    { onError: showFieldError },
+    {
+      onError: createFieldErrorHandler({
+        setError,
+        fieldName: 'name',
+        codes: ['ALREADY_INVITED', 'ALREADY_MEMBER'],
+      }),
+    },
   );
 
   return (
