@@ -2,7 +2,6 @@ const { once } = require('node:events');
 const http = require('node:http');
 const { setTimeout: sleep } = require('node:timers/promises');
 const Metro = require('metro');
-const { checkServerHealth } = require('./checkServerHealth');
 const { createPreviewApp } = require('./createPreviewApp');
 
 const BUNDLE_URL = '/dev/preview.bundle?platform=web&dev=true';
@@ -11,6 +10,13 @@ const HEALTH_POLLING_INTERVAL_MS = 500;
 async function readApiUrl() {
   const { loadLocalConfig, readEnvironment } = await import('../../server/src/config.js');
   return `http://localhost:${loadLocalConfig(readEnvironment()).port}`;
+}
+
+function checkServerHealth(serverUrl) {
+  return fetch(`${serverUrl}/health`).then(
+    (response) => response.ok,
+    () => false,
+  );
 }
 
 async function startPreviewServer() {

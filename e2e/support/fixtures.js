@@ -20,10 +20,10 @@ async function provideApiServer({ hasDemoData, isProductionServer }, use) {
     const server = await startApiServer({
       entryPath: isProductionServer ? 'src/index.js' : 'dev/index.js',
       databaseUrl,
-      env: { SEED_DEMO_DATA: String(hasDemoData) },
+      environment: { SEED_DEMO_DATA: String(hasDemoData) },
     });
     await use({ ...server, database, databaseUrl });
-    await server.stop();
+    await server.stop('SIGKILL');
   } finally {
     await dropDatabase();
   }

@@ -51,6 +51,12 @@ export async function startServerProcess({ databaseUrl, entryPath = 'src/index.j
   );
   return {
     url,
+    /** Returns what the process has printed since the previous call. */
+    drainOutput() {
+      const { output } = script;
+      script.output = '';
+      return output;
+    },
     /** Sends `signal` and returns the exit code. */
     stop(signal = 'SIGTERM') {
       script.child.kill(signal);
