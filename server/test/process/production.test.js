@@ -89,6 +89,12 @@ test('runs jobs and reaches the sockets of another process', async () => {
   assert.equal(await waitForEventAcrossProcesses(), 'update');
 });
 
+test('starts its worker with no deprecation warning', async () => {
+  await waitForEventAcrossProcesses();
+
+  assert.doesNotMatch(production.drainOutput(), /DeprecationWarning/);
+});
+
 test('answers 503 while the database is down, and 200 afterwards', async () => {
   const { body } = await runWithDatabaseDown(() => requestHealth().expect(503));
 
