@@ -26,6 +26,9 @@ describe('resolveCity', () => {
     ['Barcelona, Cataluña', 'America/Caracas', 'Barcelona, Spain'],
     ['Getafe, Comunidad de Madrid', 'UTC', 'Getafe, Spain'],
     ['Marbella, Málaga', 'UTC', 'Marbella, Spain'],
+    ['Marbella Málaga', 'UTC', 'Marbella, Spain'],
+    ['28001 Madrid', 'Europe/Madrid', 'Madrid, Spain'],
+    ['Valencia de Don Juan', 'Europe/Madrid', null],
     ['Getafe, France', 'Europe/Madrid', null],
     ['Getaf', 'Europe/Madrid', null],
     ['%', 'UTC', null],
@@ -57,6 +60,15 @@ describe('GET /cities', () => {
 
   test('still suggests a city whose qualifier is not recognized', async () => {
     assert.deepEqual(await listSuggestions({ query: 'Getafe, zona sur' }), ['Getafe, Spain']);
+  });
+
+  test('suggests a city whose name is followed by a district', async () => {
+    const suggestions = await listSuggestions({
+      query: 'Madrid centro',
+      timeZone: 'Europe/Madrid',
+    });
+
+    assert.deepEqual(suggestions, ['Madrid, Spain']);
   });
 
   test('accepts reserved characters that the client did not escape', async () => {

@@ -5,6 +5,7 @@ const SUGGESTION_COUNT = 8;
 // More than the number of cities that share any one name.
 const CANDIDATE_COUNT = 50;
 const MAX_QUALIFIER_WORD_COUNT = 3;
+const POSTAL_CODE_PATTERN = /\b\d{4,6}\b/g;
 
 function toCity(row, locale = 'en') {
   return {
@@ -37,34 +38,41 @@ async function filterByQualifier(db, { cities, qualifier }) {
   return qualifiedCities.length > 0 ? qualifiedCities : filterByProvince(db, { cities, qualifier });
 }
 
+function toInexactMatch(city) {
+  return { ...city, isExactMatch: false };
+}
+
 /** "Valencia, Spain". With an unrecognized qualifier, the name's cities are only suggestions. */
 async function searchWithSeparator(db, { name, qualifier, timeZone }) {
   const cities = await listCitiesByName(db, { name, timeZone });
   const qualifiedCities = await filterByQualifier(db, { cities, qualifier });
-  return qualifiedCities.length > 0
-    ? qualifiedCities
-    : cities.map((city) => ({ ...city, isExactMatch: false }));
+  return qualifiedCities.length > 0 ? qualifiedCities : cities.map(toInexactMatch);
 }
 
-/** "Valencia Spain": reads the last words as the qualifier. */
+/**
+ * "Valencia Spain": reads the last words as the qualifier. With an unrecognized one, as in
+ * "Madrid centro", the best city of that name in `timeZone` is only a suggestion.
+ */
 async function searchWithoutSeparator(db, { text, timeZone }) {
   const words = splitWords(text);
   const minNameLength = Math.max(1, words.length - MAX_QUALIFIER_WORD_COUNT);
+  const suggestions = [];
   for (let nameLength = words.length - 1; nameLength >= minNameLength; nameLength -= 1) {
     const name = words.slice(0, nameLength).join(' ');
     const qualifier = words.slice(nameLength).join(' ');
-    const cities = await listCitiesByName(db, { name, timeZone });
-    const qualifiedCities = cities.filter(
-      (city) => city.isExactMatch && matchesQualifier(city, qualifier),
-    );
+    const candidates = await listCitiesByName(db, { name, timeZone });
+    const cities = candidates.filter((city) => city.isExactMatch);
+    const qualifiedCities = await filterByQualifier(db, { cities, qualifier });
     if (qualifiedCities.length > 0) {
       return qualifiedCities;
     }
+    suggestions.push(...cities.filter((city) => city.timeZone === timeZone));
   }
-  return [];
+  return suggestions.slice(0, 1).map(toInexactMatch);
 }
 
-async function searchCities(db, { text, timeZone }) {
+async function searchCities(db, { text: typedText, timeZone }) {
+  const text = typedText.replace(POSTAL_CODE_PATTERN, '');
   const cities = await listCitiesByName(db, { name: text, timeZone, limit: SUGGESTION_COUNT });
   if (cities.length > 0) {
     return cities;
