@@ -55,6 +55,11 @@ module.exports = [
     },
   },
   {
+    // The rule walks the whole import graph again for each file that nothing imports.
+    files: ['**/*.{test,spec,screens}.js'],
+    rules: { 'import/no-cycle': 'off' },
+  },
+  {
     files: ['src/**/*.js', 'index.js'],
     ignores: ['**/*.test.js'],
     rules: {
