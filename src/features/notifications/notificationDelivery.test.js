@@ -106,6 +106,14 @@ describe('background fetch', () => {
     expect(listDisplayedIds()).toEqual([]);
   });
 
+  test('skips an unread notification that is over 72 hours old', async () => {
+    const createdAt = new Date(Date.now() - 73 * 60 * 60 * 1000).toISOString();
+    const inbox = [createTestNotification({ createdAt })];
+    const { runBackgroundFetch, listDisplayedIds } = await startHeadless({ inbox });
+    await runBackgroundFetch();
+    expect(listDisplayedIds()).toEqual([]);
+  });
+
   test('sends no request while signed out', async () => {
     const { runBackgroundFetch, server } = await startHeadless({ user: null });
     await runBackgroundFetch();

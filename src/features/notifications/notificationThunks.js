@@ -13,6 +13,9 @@ import {
   selectIsPressed,
 } from './notificationsSlice';
 
+// Keeps a sign-in after a long absence from displaying the whole unread inbox.
+const MAX_MISSED_AGE_MS = 72 * 60 * 60 * 1000;
+
 const { listNotifications, markNotificationsRead, runNotificationAction } =
   notificationsApi.endpoints;
 
@@ -49,7 +52,10 @@ export function displayMissedNotifications() {
     if (!isSuccess) {
       return;
     }
-    const missedNotifications = getPagedItems(data).filter(({ shouldAlert }) => shouldAlert);
+    const missedNotifications = getPagedItems(data).filter(
+      ({ shouldAlert, createdAt }) =>
+        shouldAlert && Date.now() - Date.parse(createdAt) < MAX_MISSED_AGE_MS,
+    );
     for (const notification of missedNotifications.reverse()) {
       await dispatch(displayNotification(notification));
     }
