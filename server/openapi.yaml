@@ -2522,6 +2522,7 @@ paths:
         Without it, a caller with no coordinates gets LOCATION_REQUIRED.'
       tags:
         - Players
+        - Matches
       parameters:
         - name: level
           in: query

@@ -95,6 +95,7 @@ export function createFakeApiServer(initialResponses) {
       receivedRequests
         .filter((entry) => entry.operationId === operationId)
         .map(({ request }) => request),
+    listRequestedOperationIds: () => receivedRequests.map(({ operationId }) => operationId),
     setResponse(operationId, response) {
       responses[operationId] = response;
     },

@@ -1,5 +1,12 @@
 import { defineScreens } from '../support/defineScreens';
 
+function createNameSearchStep(name) {
+  return async ({ page, t }) => {
+    await page.getByRole('button', { name: t('find:nameSearch.label') }).click();
+    await Promise.all([page.waitForResponse(/name=/), page.getByRole('searchbox').fill(name)]);
+  };
+}
+
 defineScreens([
   { name: 'find-players', path: '/find', states: ['loading', 'error', 'offline', 'empty'] },
   {
@@ -13,15 +20,17 @@ defineScreens([
     path: '/find',
     prepare: ({ page }) => page.getByRole('button', { name: /^Madrid · \d+ km/ }).click(),
   },
+  { name: 'find-name-search', path: '/find', prepare: createNameSearchStep('munoz') },
+  { name: 'find-name-no-results', path: '/find', prepare: createNameSearchStep('Wenceslao') },
   {
-    name: 'find-name-search',
-    path: '/find',
-    prepare: async ({ page, t }) => {
-      await page.getByRole('button', { name: t('find:nameSearch.label') }).click();
-      await page.getByRole('searchbox').fill('munoz');
-      await page.getByRole('listitem').first().waitFor();
+    name: 'find-no-city',
+    login: 'no-city',
+    path: async ({ createPlayer }) => {
+      await createPlayer({ login: 'no-city', city: 'Villarriba del Saque' });
+      return '/find';
     },
   },
+  { name: 'player-profile-unavailable', path: '/players/00000000-0000-0000-0000-000000000000' },
   {
     name: 'player-profile',
     path: async ({ api }) =>

@@ -6,7 +6,7 @@ paths:
       description: >-
         `name` searches every player and ignores the other filters. Without it, a caller with no
         coordinates gets LOCATION_REQUIRED.
-      tags: [Players]
+      tags: [Players, Matches]
       parameters:
         - name: level
           in: query

@@ -1,7 +1,7 @@
 import pino from 'pino';
 
 // Other error properties, such as PostgreSQL's `detail`, can hold tokens, codes and user text.
-export function serializeError(error) {
+function serializeError(error) {
   return { type: error.name, code: error.code, message: error.message, stack: error.stack };
 }
 

@@ -15,7 +15,7 @@ const sharedLocales = {
   common: { en: commonEn, es: commonEs },
 };
 
-export function getSystemLanguage() {
+function getSystemLanguage() {
   return findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en';
 }
 

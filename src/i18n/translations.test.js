@@ -45,3 +45,10 @@ test('every problem code of the server has a translation', () => {
     ),
   ).toEqual([]);
 });
+
+test('no problem code is translated in two namespaces', () => {
+  const codes = Object.keys(englishTexts).flatMap(
+    (key) => key.match(/^\w+\.errors\.(\w+)$/)?.[1] ?? [],
+  );
+  expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);
+});

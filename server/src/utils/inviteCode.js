@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-export const INVITE_CODE_LENGTH = 10;
+const INVITE_CODE_LENGTH = 10;
 
 export function generateInviteCode(length = INVITE_CODE_LENGTH) {
   const pickCharacter = () => CROCKFORD_ALPHABET[randomInt(CROCKFORD_ALPHABET.length)];

@@ -5,7 +5,8 @@ export const { useListPlayersInfiniteQuery } = api.injectEndpoints({
     /** Pages of `import('../../api/apiTypes').PlayerListItem`. */
     listPlayers: definePagedEndpoint(build, {
       query: (filters) => ({ url: '/players', params: filters }),
-      providesTags: ['Players'],
+      // `nextSharedTime` avoids the caller's matches.
+      providesTags: ['Players', 'Matches'],
     }),
   }),
 });

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, EmptyState, Row, SearchField, TextLink } from '../../../components';
 import { createStyles } from '../../../theme';
+import { useHardwareBack } from '../../../utils';
 import { useInviteFriendAction } from '../useInviteFriendAction';
 import { PlayerList } from './PlayerList';
 
@@ -11,6 +13,7 @@ export function PlayerNameSearch({ onClose }) {
   const { t } = useTranslation('find');
   const inviteAction = useInviteFriendAction();
   const [name, setName] = useState('');
+  useHardwareBack(onClose, { isEnabled: useIsFocused() });
 
   return (
     <>

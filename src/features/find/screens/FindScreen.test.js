@@ -1,7 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createPage, createTestUser, renderWithProviders } from '../../../../test';
 import { createTestPlayer } from '../../../../test/fixtures/players';
+import { pressButton } from '../../../../test/userActions';
 import { FindScreen } from './FindScreen';
 
 const user = createTestUser({ level: 'amateur', radiusKm: 25 });
@@ -43,18 +45,60 @@ test('shows the level, distance, points and shared blocks of a player', async ()
   expect(screen.getByText('Sat 10:00–13:00')).toBeOnTheScreen();
 });
 
-test('opens Schedule match from the button with the next shared time', async () => {
-  const nextSharedTime = new Date(2027, 0, 12, 19).toISOString();
-  const { getCurrentRoute } = await renderFind({
-    responses: { listPlayers: createPage([{ ...marcos, nextSharedTime }]) },
+describe('the Challenge button', () => {
+  const nextTuesday = new Date(2027, 0, 12, 19);
+  const laterTuesday = new Date(2027, 0, 19, 19);
+
+  function createResultPage(sharedTime) {
+    return createPage([{ ...marcos, nextSharedTime: sharedTime.toISOString() }]);
+  }
+
+  function renderWithSharedTime(sharedTime) {
+    return renderFind({ responses: { listPlayers: createResultPage(sharedTime) } });
+  }
+
+  beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(new Date(2027, 0, 9).getTime()));
+  afterEach(() => Date.now.mockRestore());
+
+  test('opens Schedule match with the player', async () => {
+    const { getCurrentRoute } = await renderWithSharedTime(nextTuesday);
+
+    await userEvent.press(await screen.findByText('Challenge · Tue 19:00'));
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'ScheduleMatch',
+      params: { opponentId: marcos.id },
+    });
   });
 
-  await userEvent.press(await screen.findByText('Challenge · Tue 19:00'));
+  test('includes the date of a shared time that is over a week away', async () => {
+    await renderWithSharedTime(laterTuesday);
 
-  expect(getCurrentRoute()).toMatchObject({
-    name: 'ScheduleMatch',
-    params: { opponentId: marcos.id },
+    expect(await screen.findByText('Challenge · Tue 19 Jan, 19:00')).toBeOnTheScreen();
   });
+
+  test('shows the next shared time once a match takes the first one', async () => {
+    const { server, socket } = await renderWithSharedTime(nextTuesday);
+    await screen.findByText('Challenge · Tue 19:00');
+    server.setResponse('listPlayers', createResultPage(laterTuesday));
+
+    await socket.receive('match:update');
+
+    expect(await screen.findByText('Challenge · Tue 19 Jan, 19:00')).toBeOnTheScreen();
+  });
+});
+
+test("Android's back button closes the name search", async () => {
+  await renderFind();
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await pressButton('Search by name');
+  platform.restore();
+
+  const [, pressBack] = addBackListener.mock.lastCall;
+  await act(async () => pressBack());
+
+  expect(screen.queryByPlaceholderText('Search by name')).toBeNull();
 });
 
 test('keeps the radius when the distance filter narrows the search', async () => {

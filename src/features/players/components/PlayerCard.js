@@ -4,10 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Button, Card, Column, Row, Tag, Text, Touchable } from '../../../components';
 import { createStyles } from '../../../theme';
-import { formatNumber, formatPlayerLocation, formatWeekdayTime, joinDetails } from '../../../utils';
+import {
+  formatDateTime,
+  formatNumber,
+  formatPlayerLocation,
+  formatWeekdayTime,
+  joinDetails,
+} from '../../../utils';
 import { formatAvailabilityBlock, sortBlocks } from '../../profile';
 
 const MAX_DISPLAYED_BLOCK_COUNT = 3;
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+// A weekday alone reads as its next occurrence.
+function formatSharedTime(instant) {
+  const isWithinWeek = Date.parse(instant) - Date.now() < WEEK_MS;
+  return isWithinWeek ? formatWeekdayTime(instant) : formatDateTime(instant);
+}
 
 /** @param {{ player: import('../../../api/apiTypes').PlayerListItem }} props */
 export const PlayerCard = memo(function PlayerCard({ player }) {
@@ -16,7 +29,7 @@ export const PlayerCard = memo(function PlayerCard({ player }) {
   const navigation = useNavigation();
   const { id, displayName, points, sharedBlocks, nextSharedTime } = player;
   const hiddenBlockCount = sharedBlocks.length - MAX_DISPLAYED_BLOCK_COUNT;
-  const suggestedTime = nextSharedTime && formatWeekdayTime(nextSharedTime);
+  const suggestedTime = nextSharedTime && formatSharedTime(nextSharedTime);
 
   return (
     <Card role="listitem" style={styles.stack}>

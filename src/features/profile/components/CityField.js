@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -27,10 +28,14 @@ export function CityField({ control, name, label, hint }) {
   const suggestions = hasResults ? suggestionsQuery.data?.items : undefined;
   const resolvedCity = chosenCity ?? suggestions?.find((city) => city.isExactMatch);
 
-  function handleSelect(city) {
-    Keyboard.dismiss();
-    field.onChange({ text: city.name, city });
-  }
+  const { onChange } = field;
+  const handleSelect = useCallback(
+    (city) => {
+      Keyboard.dismiss();
+      onChange({ text: city.name, city });
+    },
+    [onChange],
+  );
 
   return (
     <Column gap="sm">
@@ -41,7 +46,7 @@ export function CityField({ control, name, label, hint }) {
           icon="map-marker-outline"
           placeholder={t('city.placeholder')}
           value={text}
-          onChangeText={(newText) => field.onChange({ text: newText, city: null })}
+          onChangeText={(newText) => onChange({ text: newText, city: null })}
           onBlur={field.onBlur}
           isInvalid={Boolean(error)}
           autoCapitalize="words"
@@ -60,7 +65,8 @@ export function CityField({ control, name, label, hint }) {
       )}
       {suggestions?.length > 0 && (
         <CitySuggestions
-          cities={suggestions.slice(0, MAX_SUGGESTION_COUNT)}
+          cities={suggestions}
+          maxCount={MAX_SUGGESTION_COUNT}
           onSelect={handleSelect}
         />
       )}

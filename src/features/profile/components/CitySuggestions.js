@@ -1,9 +1,11 @@
+import { memo } from 'react';
+
 import { Icon, ListGroup, ListRow } from '../../../components';
 
-export function CitySuggestions({ cities, onSelect }) {
+export const CitySuggestions = memo(function CitySuggestions({ cities, maxCount, onSelect }) {
   return (
     <ListGroup>
-      {cities.map((city) => (
+      {cities.slice(0, maxCount).map((city) => (
         <ListRow
           key={city.id}
           leading={<Icon name="map-marker-outline" color="accent" />}
@@ -15,4 +17,4 @@ export function CitySuggestions({ cities, onSelect }) {
       ))}
     </ListGroup>
   );
-}
+});

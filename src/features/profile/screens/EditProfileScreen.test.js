@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createPage, createTestUser, renderWithProviders } from '../../../../test';
 import { createTestCity } from '../../../../test/fixtures/players';
+import { pressButton } from '../../../../test/userActions';
 import { EditProfileScreen } from './EditProfileScreen';
 
 const user = createTestUser({ availability: [{ day: 6, start: '10:00', end: '13:00' }] });
@@ -12,10 +13,6 @@ function renderEditor(options) {
     responses: { updateProfile: user, listCities: createPage([createTestCity()]) },
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function saveAndGetBody(server) {

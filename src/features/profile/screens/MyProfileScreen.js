@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { api, useGetMeQuery } from '../../../api';
+import { useGetMeQuery } from '../../../api';
 import {
   Button,
   CourtCover,
@@ -13,7 +12,7 @@ import {
   Screen,
   SectionHeader,
 } from '../../../components';
-import { useCurrentUser } from '../../../hooks';
+import { useCurrentUser, useScreenRefresh } from '../../../hooks';
 import { createStyles } from '../../../theme';
 import { PlayerStatsSection } from '../../stats';
 import { AvailabilityList } from '../components/AvailabilityList';
@@ -31,14 +30,9 @@ const MENU_ITEMS = [
 export function MyProfileScreen({ navigation }) {
   const styles = useStyles();
   const { t } = useTranslation('profile');
-  const dispatch = useDispatch();
   const user = useCurrentUser();
   const userQuery = useGetMeQuery();
-
-  function refreshProfile() {
-    dispatch(api.util.invalidateTags(['Results']));
-    return userQuery.refetch();
-  }
+  const refreshProfile = useScreenRefresh(userQuery, ['Results']);
 
   function editAvailability() {
     navigation.navigate('EditProfile', { step: 'availability' });

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPage, createTestUser, renderWithProviders } from '../../../../test';
 import { createTestCity } from '../../../../test/fixtures/players';
+import { pressButton } from '../../../../test/userActions';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
 
 const newUser = createTestUser({
@@ -17,10 +18,6 @@ function renderSetup(cities = []) {
     user: newUser,
     responses: { listCities: createPage(cities) },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function typeCity(text) {
