@@ -35,7 +35,8 @@ test('an offline comment survives a restart and is stored once', async ({
   await sendComment(page, 'Rematch soon?');
   await expectVisibleText(page, 'Pending');
 
-  await page.reload();
+  // A cold start that opens the match.
+  await page.goto(`/m/${match.id}`);
   await expectVisibleText(page, /You're offline/);
   await expectVisibleText(page, 'Pending');
   await setOffline(page, false);
