@@ -10,7 +10,7 @@ export function CommentLayout({ author, caption, text, action, children }) {
   const navigation = useNavigation();
 
   return (
-    <Row align="flex-start" gap="xs" style={styles.row}>
+    <Row align="flex-start" gap="xs" style={[styles.row, action && styles.rowWithAction]}>
       <Touchable
         aria-label={t('openProfile', { name: author.displayName })}
         onPress={() => navigation.push('PlayerProfile', { playerId: author.id })}
@@ -36,7 +36,8 @@ export function CommentLayout({ author, caption, text, action, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginRight: -spacing.sm, paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.sm },
+  rowWithAction: { marginRight: -spacing.sm },
   avatar: { width: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
   texts: { paddingVertical: 2 },
   name: { flexShrink: 1 },
