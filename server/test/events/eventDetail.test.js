@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, it } from 'node:test';
-import { deleteUserData } from '../../src/features/events/service.js';
+import { runInTransaction } from '../../src/database/transaction.js';
+import { deleteUserData, removeEvent } from '../../src/features/events/service.js';
 import { createTestClub } from '../support/clubFixtures.js';
 import { cancelTestEvent, createTestEvent, saveTestEvent } from '../support/eventFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTestFriendship, createTestUser } from '../support/userFixtures.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const server = setUpTestServer();
 let club;
@@ -24,6 +26,13 @@ beforeEach(async () => {
 
 async function fetchEvent() {
   return (await server.requestAs(player).get(`/events/${event.id}`).expect(200)).body;
+}
+
+async function hasBlockedQuery() {
+  const { rowCount } = await server.db.raw(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+  return rowCount > 0;
 }
 
 describe('GET /events/:id', () => {
@@ -76,6 +85,18 @@ describe('/events/:id/save', () => {
     const { body } = await server.requestAs(player).put(`/events/${event.id}/save`).expect(409);
 
     assert.equal(body.code, 'EVENT_CANCELLED');
+  });
+
+  it('returns 404 on a PUT that overlaps the removal of the event', async () => {
+    let responsePromise;
+
+    await runInTransaction(server.context, async (context) => {
+      await removeEvent(context, { eventId: event.id });
+      responsePromise = Promise.resolve(server.requestAs(player).put(`/events/${event.id}/save`));
+      await waitUntil(hasBlockedQuery);
+    });
+
+    assert.equal((await responsePromise).status, 404);
   });
 });
 

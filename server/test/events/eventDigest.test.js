@@ -22,6 +22,10 @@ function listDigests(instant, user = player) {
   return listPushesAt(server, { instant, user, type: 'nearbyEvents' });
 }
 
+async function listDigestTitles(instant) {
+  return (await listDigests(instant)).map((digest) => digest.title);
+}
+
 describe('the daily digest', () => {
   it('is not sent before 19:00 local time', async () => {
     await createTestEvent(server, { club });
@@ -42,12 +46,7 @@ describe('the daily digest', () => {
     await createTestEvent(server, { club });
     await createTestEvent(server, { club });
 
-    const digests = await listDigests(FIRST_DIGEST_TIME);
-
-    assert.deepEqual(
-      digests.map((digest) => digest.title),
-      ['2 new events near you'],
-    );
+    assert.deepEqual(await listDigestTitles(FIRST_DIGEST_TIME), ['2 new events near you']);
   });
 
   it('announces an event posted after it on the next day', async () => {
@@ -69,12 +68,20 @@ describe('the daily digest', () => {
     assert.equal((await listDigests(FIRST_DIGEST_TIME)).length, 1);
   });
 
-  it("is sent once when two days' jobs run together", async () => {
+  it("combines two days' events when both jobs run together", async () => {
     await createTestEvent(server, { club });
     server.clock.set(new Date(FIRST_DIGEST_TIME));
     await createTestEvent(server, { club });
 
-    assert.equal((await listDigests(SECOND_DIGEST_TIME)).length, 1);
+    assert.deepEqual(await listDigestTitles(SECOND_DIGEST_TIME), ['2 new events near you']);
+  });
+
+  it("merges a job that runs after midnight into that day's digest", async () => {
+    await createTestEvent(server, { club });
+    await listDigests('2030-01-08T02:00:00Z');
+    await createTestEvent(server, { club });
+
+    assert.deepEqual(await listDigestTitles(SECOND_DIGEST_TIME), ['2 new events near you']);
   });
 
   it('skips a player of the same city whose radius is too small', async () => {

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
+import { DateTime } from 'luxon';
 import {
   calculateDayRange,
   calculateDigestDay,
-  calculateDigestWindow,
+  calculateDigestTime,
   calculateListedUntil,
   calculateReminderTime,
 } from '../../src/features/events/eventTimes.js';
@@ -32,15 +33,18 @@ describe('calculateReminderTime', () => {
   });
 });
 
-describe('calculateDigestWindow', () => {
-  it('contains every createdAt whose digest day it is', () => {
+describe('calculateDigestDay', () => {
+  it('returns the first day whose digest is sent after createdAt', () => {
     const property = fc.property(
       fc.date({ min: new Date('2027-01-01'), max: new Date('2028-01-01'), noInvalidDate: true }),
       fc.constantFrom(timeZone, 'Pacific/Auckland', 'America/Santiago', 'Asia/Kathmandu'),
       (createdAt, zone) => {
         const day = calculateDigestDay({ createdAt, timeZone: zone });
-        const { start, end } = calculateDigestWindow({ day, timeZone: zone });
-        return start <= createdAt && createdAt < end;
+        const previousDay = DateTime.fromISO(day).minus({ days: 1 }).toISODate();
+        return (
+          calculateDigestTime({ day: previousDay, timeZone: zone }) <= createdAt &&
+          createdAt < calculateDigestTime({ day, timeZone: zone })
+        );
       },
     );
     fc.assert(property, { seed: 5, numRuns: 2000 });

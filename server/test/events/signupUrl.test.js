@@ -24,6 +24,8 @@ describe('parseSignupUrl', () => {
     'ftp://club.example/form',
     'mailto:desk@club.example',
     'tel:600123456',
+    '600123456',
+    '91.123.45.67',
     'desk@club.example',
     'https://club.example@other.example',
     'ask at the front desk',

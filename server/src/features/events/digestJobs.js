@@ -1,5 +1,6 @@
 import { runInTransaction } from '../../database/transaction.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { addMilliseconds, DAY_MS } from '../../utils/dates.js';
 import { notifyUsers } from '../notifications/service.js';
 import {
   claimDigests,
@@ -7,12 +8,20 @@ import {
   listEventsCreatedBetween,
   listRecipientBatches,
 } from './digestQueries.js';
-import { calculateDigestDay, calculateDigestWindow, getLocalDay } from './eventTimes.js';
+import { calculateDigestDay, calculateDigestTime, getLocalDay } from './eventTimes.js';
 import { buildNotificationData } from './notificationTypes.js';
 import { findEvent } from './queries.js';
 
 const MAX_PLAYER_RADIUS_KM = 200;
 const RECIPIENT_BATCH_SIZE = 1000;
+// Longer than a day, so that a digest also covers the digests that an outage prevented.
+const MAX_NEW_EVENT_AGE_MS = 3 * DAY_MS;
+
+function scheduleCityDigest(context, { city, day }) {
+  const runAt = calculateDigestTime({ day, timeZone: city.timeZone });
+  const jobKey = `sendEventDigest:${city.id}:${day}`;
+  return enqueueJob(context, 'sendEventDigest', { city, day }, { runAt, jobKey });
+}
 
 /** Enqueues the next daily digest of every city whose players can have the event in their radius. */
 export async function scheduleEventDigests(context, { eventId }) {
@@ -24,16 +33,20 @@ export async function scheduleEventDigests(context, { eventId }) {
   const radiusKm = MAX_PLAYER_RADIUS_KM;
   for (const city of await listCitiesWithPlayers(context.db, { lat, lon, radiusKm })) {
     const day = calculateDigestDay({ createdAt, timeZone: city.timeZone });
-    const runAt = calculateDigestWindow({ day, timeZone: city.timeZone }).end;
-    const jobKey = `sendEventDigest:${city.id}:${day}`;
-    await enqueueJob(context, 'sendEventDigest', { city, day }, { runAt, jobKey });
+    await scheduleCityDigest(context, { city, day });
   }
 }
 
-function sendDigestBatch(outerContext, { userIds, events, sentOn }) {
+function selectUnannouncedEvents(events, { radiusKm, lastDigestAt }) {
+  return events.filter(
+    (event) => event.distanceKm <= radiusKm && (!lastDigestAt || event.createdAt >= lastDigestAt),
+  );
+}
+
+function sendDigestBatch(outerContext, { userIds, events, day }) {
   return runInTransaction(outerContext, async (context) => {
     await notifyUsers(context, {
-      userIds: await claimDigests(context.db, { userIds, sentOn }),
+      userIds: await claimDigests(context.db, { userIds, sentOn: day }),
       type: 'nearbyEvents',
       data: { ...buildNotificationData(events[0]), eventCount: events.length },
     });
@@ -43,23 +56,30 @@ function sendDigestBatch(outerContext, { userIds, events, sentOn }) {
 /** Notifies each player of `city`, at most once a day, of the new events within their radius. */
 export async function sendEventDigest(context, { city, day }) {
   const now = context.clock.now();
-  // After an outage, `sentOn` is later than `day`.
-  const sentOn = getLocalDay(now, city.timeZone);
+  const today = getLocalDay(now, city.timeZone);
+  // A job delayed past midnight would use up today's notification, so it merges into today's job.
+  if (day < today) {
+    await scheduleCityDigest(context, { city, day: today });
+    return;
+  }
+  const digestAt = calculateDigestTime({ day, timeZone: city.timeZone });
   const newEvents = await listEventsCreatedBetween(context.db, {
     lat: city.lat,
     lon: city.lon,
     radiusKm: MAX_PLAYER_RADIUS_KM,
     now,
-    ...calculateDigestWindow({ day, timeZone: city.timeZone }),
+    start: addMilliseconds(digestAt, -MAX_NEW_EVENT_AGE_MS),
+    end: digestAt,
   });
   const batches = await listRecipientBatches(context.db, {
     cityId: city.id,
     batchSize: RECIPIENT_BATCH_SIZE,
   });
-  for (const { radiusKm, userIds } of batches) {
-    const events = newEvents.filter((event) => event.distanceKm <= radiusKm);
+  for (const { userIds, radiusKm, sentOn } of batches) {
+    const lastDigestAt = sentOn && calculateDigestTime({ day: sentOn, timeZone: city.timeZone });
+    const events = selectUnannouncedEvents(newEvents, { radiusKm, lastDigestAt });
     if (events.length > 0) {
-      await sendDigestBatch(context, { userIds, events, sentOn });
+      await sendDigestBatch(context, { userIds, events, day });
     }
   }
 }

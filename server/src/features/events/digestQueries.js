@@ -21,7 +21,7 @@ export function listCitiesWithPlayers(db, { lat, lon, radiusKm }) {
 export function listEventsCreatedBetween(db, { lat, lon, radiusKm, start, end, now }) {
   return queryRows(
     db,
-    `SELECT ${SUMMARY_COLUMNS_SQL}
+    `SELECT ${SUMMARY_COLUMNS_SQL}, e.created_at
      FROM events e JOIN clubs c ON c.id = e.club_id
      WHERE e.created_at >= :start AND e.created_at < :end
        AND e.listed_until > :now AND NOT e.is_cancelled AND ${IS_IN_AREA_SQL}
@@ -36,16 +36,18 @@ export function listEventsCreatedBetween(db, { lat, lon, radiusKm, start, end, n
   );
 }
 
-/** Returns `{ radiusKm, userIds }` rows: the city's players by radius, `batchSize` to a row. */
+/** Returns the city's players by radius and latest digest date, at most `batchSize` to a row. */
 export function listRecipientBatches(db, { cityId, batchSize }) {
   return queryRows(
     db,
-    `SELECT radius_km, json_agg(id ORDER BY id) AS user_ids
+    `SELECT radius_km, sent_on, json_agg(id ORDER BY id) AS user_ids
      FROM (
-       SELECT id, radius_km, row_number() OVER (PARTITION BY radius_km ORDER BY id) - 1 AS row_index
-       FROM users WHERE city_id = :cityId AND status = 'active'
+       SELECT u.id, u.radius_km, d.sent_on,
+         row_number() OVER (PARTITION BY u.radius_km, d.sent_on ORDER BY u.id) - 1 AS row_index
+       FROM users u LEFT JOIN event_digests d ON d.user_id = u.id
+       WHERE u.city_id = :cityId AND u.status = 'active'
      ) recipients
-     GROUP BY radius_km, row_index / :batchSize`,
+     GROUP BY radius_km, sent_on, row_index / :batchSize`,
     { cityId, batchSize },
   );
 }

@@ -36,10 +36,9 @@ export function calculateDigestDay({ createdAt, timeZone }) {
   return localTime.plus({ days: localTime.hour < DIGEST_HOUR ? 0 : 1 }).toISODate();
 }
 
-/** The digest of `day` covers events created in [start, end), and is sent at `end`. */
-export function calculateDigestWindow({ day, timeZone }) {
-  const end = DateTime.fromISO(day, { zone: timeZone }).set({ hour: DIGEST_HOUR });
-  return { start: end.minus({ days: 1 }).toJSDate(), end: end.toJSDate() };
+/** Returns DIGEST_HOUR in `timeZone` on the ISO date `day`. */
+export function calculateDigestTime({ day, timeZone }) {
+  return DateTime.fromISO(day, { zone: timeZone }).set({ hour: DIGEST_HOUR }).toJSDate();
 }
 
 /** Returns the inclusive ISO dates that the `dates` filter covers for a player in `timeZone`. */

@@ -95,10 +95,14 @@ export async function listClubEvents(context, { clubId, user, period, cursor, li
   });
 }
 
-export async function saveEvent(context, { eventId, user }) {
-  assertEventOpen(await getEventRow(context, { eventId }), context.clock.now());
-  await insertSave(context.db, { eventId, userId: user.id });
-  return getEvent(context, { eventId, user });
+export async function saveEvent(outerContext, { eventId, user }) {
+  await runInTransaction(outerContext, async (context) => {
+    // The lock orders the save before or after a concurrent cancellation or removal.
+    const event = await getEventRow(context, { eventId, isForUpdate: true });
+    assertEventOpen(event, context.clock.now());
+    await insertSave(context.db, { eventId, userId: user.id });
+  });
+  return getEvent(outerContext, { eventId, user });
 }
 
 export async function unsaveEvent(context, { eventId, user }) {

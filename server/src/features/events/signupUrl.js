@@ -1,5 +1,7 @@
 // A colon followed by a digit starts a port ("club.example:8443"), so it does not end a scheme.
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d)/i;
+// Excludes IP addresses, which is what URL makes of a phone number ("600123456").
+const TOP_LEVEL_DOMAIN_PATTERN = /\.[a-z][a-z\d-]+\.?$/;
 const WEB_PROTOCOLS = ['http:', 'https:'];
 
 /**
@@ -9,7 +11,11 @@ const WEB_PROTOCOLS = ['http:', 'https:'];
 export function parseSignupUrl(text) {
   const trimmedText = text.trim();
   const url = URL.parse(SCHEME_PATTERN.test(trimmedText) ? trimmedText : `https://${trimmedText}`);
-  if (!url || !WEB_PROTOCOLS.includes(url.protocol) || !url.hostname.includes('.')) {
+  if (
+    !url ||
+    !WEB_PROTOCOLS.includes(url.protocol) ||
+    !TOP_LEVEL_DOMAIN_PATTERN.test(url.hostname)
+  ) {
     return null;
   }
   // An email address parses as credentials, which can also disguise the real host.
