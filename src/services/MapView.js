@@ -1,6 +1,8 @@
 import Mapbox from '@rnmapbox/maps';
-import { useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { calculateMapBounds, calculateVisibleRadiusKm } from './mapBounds';
+
+const LOAD_TIMEOUT_MS = 15_000;
 
 /** Call it only with a token: on Android, any Mapbox call without one crashes the app. */
 export async function configureMapbox(accessToken) {
@@ -19,12 +21,22 @@ export function MapView({
   onLoadError,
   style,
 }) {
-  const hasLoadedRef = useRef(false);
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const handleLoadTimeout = useEffectEvent(() => onLoadError());
   // A new `bounds` object moves the camera, which would undo the user's panning on each render.
   const bounds = useMemo(() => {
     const { north, south, east, west } = calculateMapBounds({ lat, lon }, radiusKm);
     return { ne: [east, north], sw: [west, south] };
   }, [lat, lon, radiusKm]);
+
+  // @rnmapbox/maps 10.3 never calls onMapLoadingError on Android, so a timeout detects the failure.
+  useEffect(() => {
+    if (hasLoaded) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => handleLoadTimeout(), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [hasLoaded]);
 
   function handlePress({ geometry: { coordinates } }) {
     onPressMap?.({ lat: coordinates[1], lon: coordinates[0] });
@@ -36,13 +48,9 @@ export function MapView({
     onRadiusChange?.(calculateVisibleRadiusKm({ north, south, east, west }));
   }
 
-  function handleLoad() {
-    hasLoadedRef.current = true;
-  }
-
   // Mapbox reports each failed tile. A map that has loaded stays usable without that tile.
   function handleLoadingError() {
-    if (!hasLoadedRef.current) {
+    if (!hasLoaded) {
       onLoadError();
     }
   }
@@ -61,7 +69,7 @@ export function MapView({
       logoEnabled
       onPress={handlePress}
       onMapIdle={handleIdle}
-      onDidFinishLoadingMap={handleLoad}
+      onDidFinishLoadingMap={() => setHasLoaded(true)}
       onMapLoadingError={handleLoadingError}
     >
       <Mapbox.Camera defaultSettings={{ bounds }} bounds={bounds} animationDuration={0} />

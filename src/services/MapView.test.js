@@ -15,6 +15,9 @@ function renderMap(props) {
   render(<MapView pins={[]} center={{ lat: 40.4, lon: -3.7 }} radiusKm={25} {...props} />);
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('turns telemetry off', async () => {
   await configureMapbox('pk.token');
 
@@ -55,6 +58,25 @@ test('ignores a loading error after the map has loaded', () => {
 
   fireEvent(screen.root, 'didFinishLoadingMap');
   fireEvent(screen.root, 'mapLoadingError');
+
+  expect(onLoadError).not.toHaveBeenCalled();
+});
+
+test('reports a loading error when the map has not loaded after 15 s', () => {
+  const onLoadError = jest.fn();
+  renderMap({ onLoadError });
+
+  jest.advanceTimersByTime(15_000);
+
+  expect(onLoadError).toHaveBeenCalled();
+});
+
+test('cancels the load timeout when the map has loaded', () => {
+  const onLoadError = jest.fn();
+  renderMap({ onLoadError });
+
+  fireEvent(screen.root, 'didFinishLoadingMap');
+  jest.advanceTimersByTime(15_000);
 
   expect(onLoadError).not.toHaveBeenCalled();
 });
