@@ -3,6 +3,7 @@ import {
   createMoment,
   formatDate,
   formatDateTime,
+  formatLongDate,
   formatMonth,
   formatShortDate,
   formatTime,
@@ -33,6 +34,20 @@ export function isEventOpen({ status }) {
 /** "Sun 17 Jan, 09:00" */
 export function formatEventStart(event) {
   return `${formatDate(event.startsAt, { timeZone: event.timeZone })}, ${formatStartTime(event)}`;
+}
+
+/** "Sunday 17 January", or "Mon 17 Jan 2028" in another year. */
+export function formatEventDay({ startsAt, timeZone }) {
+  return createMoment(startsAt, timeZone).isSame(Date.now(), 'year')
+    ? formatLongDate(startsAt, { timeZone })
+    : formatDate(startsAt, { timeZone });
+}
+
+/** "today", "tomorrow" or "in 8 days", counted in calendar days of the club's time zone. */
+export function formatCountdown({ startsAt, timeZone }) {
+  const today = createMoment(Date.now(), timeZone).startOf('day');
+  const dayCount = createMoment(startsAt, timeZone).diff(today, 'days');
+  return i18next.t('events:countdown', { count: Math.max(dayCount, 0) });
 }
 
 /** "09:00", or "09:00 · until 19 Jan" */

@@ -1,6 +1,11 @@
 import { createTestEvent } from '../../../test/fixtures/events';
 import { initializeI18n } from '../../i18n';
-import { formatFullSchedule, insertDateHeadings } from './eventDates';
+import {
+  formatCountdown,
+  formatEventDay,
+  formatFullSchedule,
+  insertDateHeadings,
+} from './eventDates';
 import en from './locales/en.json';
 import es from './locales/es.json';
 
@@ -37,5 +42,23 @@ describe('formatFullSchedule', () => {
     expect(formatFullSchedule(createTestEvent({ timeZone: 'Asia/Tokyo', endsAt }))).toBe(
       expectedText,
     );
+  });
+});
+
+describe('formatCountdown on Wednesday 9 January at 13:00', () => {
+  it.each([
+    ['2030-01-09T22:59:00Z', 'today'],
+    ['2030-01-09T23:00:00Z', 'tomorrow'],
+    ['2030-01-16T23:00:00Z', 'in 8 days'],
+  ])('formats a start at %s as "%s"', (startsAt, expectedText) => {
+    expect(formatCountdown(createTestEvent({ startsAt }))).toBe(expectedText);
+  });
+});
+
+describe('formatEventDay', () => {
+  it('includes the year of a start in another year', () => {
+    const event = createTestEvent({ startsAt: '2031-01-17T09:00:00Z' });
+
+    expect(formatEventDay(event)).toBe('Fri 17 Jan 2031');
   });
 });

@@ -64,3 +64,9 @@ export function buildEventInput({ pin, address, ...values }) {
 export function suggestEnd(startsAt) {
   return createMoment(startsAt).add(DEFAULT_DURATION_HOURS, 'hours').toDate();
 }
+
+/** Returns the end that keeps the duration. An `endsAt` that is null or not after `startsAt` stays. */
+export function shiftEnd({ startsAt, endsAt, nextStartsAt }) {
+  const durationMs = endsAt ? createMoment(endsAt).diff(startsAt) : 0;
+  return durationMs > 0 ? createMoment(nextStartsAt).add(durationMs, 'ms').toISOString() : endsAt;
+}

@@ -1,6 +1,6 @@
 import { createTestEvent } from '../../../test/fixtures/events';
 import { initializeI18n } from '../../i18n';
-import { buildDuplicateValues } from './eventForm';
+import { buildDuplicateValues, shiftEnd } from './eventForm';
 
 beforeAll(() => initializeI18n({}));
 afterEach(() => jest.useRealTimers());
@@ -22,4 +22,15 @@ describe('buildDuplicateValues', () => {
 
     expect(buildDuplicateValues(event).startsAt).toBe('2030-05-05T07:00:00.000Z');
   });
+});
+
+describe('shiftEnd', () => {
+  const starts = { startsAt: '2030-01-13T08:00:00.000Z', nextStartsAt: '2030-01-12T09:00:00.000Z' };
+
+  it.each([null, '2030-01-12T12:00:00.000Z'])(
+    'keeps endsAt %s, which has no duration',
+    (endsAt) => {
+      expect(shiftEnd({ ...starts, endsAt })).toBe(endsAt);
+    },
+  );
 });

@@ -17,7 +17,8 @@ export function parseHostname(url) {
 }
 
 export function openMapsApp({ lat, lon, label }) {
-  const encodedLabel = encodeURIComponent(label);
+  // Parentheses delimit the label of a geo URI, and encodeURIComponent leaves them unescaped.
+  const encodedLabel = encodeURIComponent(label).replaceAll('(', '%28').replaceAll(')', '%29');
   const url = Platform.select({
     android: `geo:0,0?q=${lat},${lon}(${encodedLabel})`,
     default: `https://maps.apple.com/?ll=${lat},${lon}&q=${encodedLabel}`,

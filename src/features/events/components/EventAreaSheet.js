@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, ListGroup, ListRow, Row, SectionLabel, Text } from '../../../components';
+import { useCurrentUser } from '../../../hooks';
+import { formatDistance } from '../../../utils';
 import { CitySearchSheet } from '../../profile';
+import { MAX_DISTANCE_KM } from '../useEventArea';
 
 export function EventAreaSheet({ area, isOpen, onClose }) {
   const { t } = useTranslation('events');
+  const { radiusKm } = useCurrentUser();
 
   function endTrip() {
     area.selectCity(area.homeCity);
@@ -46,6 +50,11 @@ export function EventAreaSheet({ area, isOpen, onClose }) {
           />
         ))}
       </Row>
+      {!area.isTrip && radiusKm < MAX_DISTANCE_KM && (
+        <Text variant="caption" color="textMuted">
+          {t('area.widensRadius', { distance: formatDistance(radiusKm) })}
+        </Text>
+      )}
     </CitySearchSheet>
   );
 }

@@ -19,7 +19,6 @@ export function EventCard({ event, onPress }) {
     <Card hasPadding={false} onPress={onPress}>
       <CourtCover
         surface={EVENT_KINDS[event.kind].surface}
-
         hasBall
         ballStyle={styles.ball}
         style={styles.cover}
@@ -28,7 +27,9 @@ export function EventCard({ event, onPress }) {
           <DateTile date={event.startsAt} timeZone={event.timeZone} />
           <Row gap="xs" justify="flex-end" isWrapping isFlexible>
             <EventStatusTag status={event.status} />
-            {event.isSaved && <Tag label={t('detail.saved')} icon="bookmark" tone="cover" />}
+            {event.isSaved && event.status === 'upcoming' && (
+              <Tag label={t('detail.saved')} icon="bookmark" tone="cover" />
+            )}
             <Tag label={t(`kind.${event.kind}`)} tone="cover" />
           </Row>
         </Row>

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, ListGroup, ListRow, SectionHeader, Text } from '../../../components';
-import { formatLongDate } from '../../../utils';
-import { formatFullSchedule, isEventOpen } from '../eventDates';
+import { formatEventDay, formatFullSchedule, isEventOpen } from '../eventDates';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { ClubEventGroup } from './ClubEventGroup';
 import { EventLocationSection } from './EventLocationSection';
@@ -20,6 +19,7 @@ export function EventDetails({ event }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const { clubId, clubName } = event;
+  const isSavedByOthers = event.saveCount > (event.isSaved ? 1 : 0);
 
   function openClubEvents() {
     navigation.push('UpcomingClubEvents', { clubId, clubName });
@@ -36,7 +36,7 @@ export function EventDetails({ event }) {
       <ListGroup>
         <ListRow
           icon="calendar"
-          title={formatLongDate(event.startsAt, { timeZone: event.timeZone })}
+          title={formatEventDay(event)}
           subtitle={formatFullSchedule(event)}
           action={isEventOpen(event) && <AddToCalendarButton eventId={event.id} />}
         />
@@ -46,7 +46,7 @@ export function EventDetails({ event }) {
           subtitle={formatAddress(t, event)}
           onPress={openClubEvents}
         />
-        {event.saveCount > 0 && <SavedByRow event={event} />}
+        {isSavedByOthers && <SavedByRow event={event} />}
       </ListGroup>
       {event.description !== '' && (
         <>

@@ -3,6 +3,7 @@ import { Chip, ChipRow, Column, OptionSheet, SearchField } from '../../../compon
 import { createStyles } from '../../../theme';
 import { formatDistance, useDisclosure } from '../../../utils';
 import { EVENT_KINDS } from '../eventKinds';
+import { EventAreaSheet } from './EventAreaSheet';
 
 const DATE_FILTERS = ['any', 'weekend', 'next30Days'];
 
@@ -10,8 +11,7 @@ export function EventFilters({ area, filters, onChange }) {
   const { t } = useTranslation('events');
   const styles = useStyles();
   const datesSheet = useDisclosure();
-  const distanceSheet = useDisclosure();
-  const dates = filters.dates ?? 'any';
+  const areaSheet = useDisclosure();
   const isSearching = filters.query !== undefined;
 
   function toggleSearch() {
@@ -21,6 +21,28 @@ export function EventFilters({ area, filters, onChange }) {
   return (
     <Column gap="sm" style={styles.filters}>
       <ChipRow>
+        <Chip
+          label={t('filters.search')}
+          icon="magnify"
+          isIconOnly
+          isSelected={isSearching}
+          onPress={toggleSearch}
+        />
+        <Chip
+          label={t('filters.saved')}
+          icon={filters.saved ? 'bookmark' : 'bookmark-outline'}
+          role="checkbox"
+          isIconOnly={!filters.saved}
+          isSelected={Boolean(filters.saved)}
+          onPress={() => onChange({ saved: filters.saved ? undefined : true })}
+        />
+        <Chip
+          label={t(filters.dates ? `filters.dates.${filters.dates}` : 'filters.datesTitle')}
+          icon="calendar-blank-outline"
+          isIconOnly={!filters.dates}
+          isSelected={Boolean(filters.dates)}
+          onPress={datesSheet.open}
+        />
         {[undefined, ...Object.keys(EVENT_KINDS)].map((kind) => (
           <Chip
             key={kind ?? 'all'}
@@ -30,33 +52,19 @@ export function EventFilters({ area, filters, onChange }) {
             onPress={() => onChange({ kind })}
           />
         ))}
-        <Chip
-          label={t('filters.saved')}
-          role="checkbox"
-          isSelected={Boolean(filters.saved)}
-          onPress={() => onChange({ saved: filters.saved ? undefined : true })}
-        />
-        <Chip
-          label={t('filters.search')}
-          icon="magnify"
-          isSelected={isSearching}
-          onPress={toggleSearch}
-        />
-        <Chip
-          label={t(`filters.dates.${dates}`)}
-          hasMenu
-          isSelected={dates !== 'any'}
-          onPress={datesSheet.open}
-        />
         {!filters.saved && (
-          <Chip label={formatDistance(area.km)} hasMenu onPress={distanceSheet.open} />
+          <Chip
+            label={formatDistance(area.km)}
+            aria-label={`${t('area.distance')}: ${formatDistance(area.km)}`}
+            hasMenu
+            onPress={areaSheet.open}
+          />
         )}
       </ChipRow>
       {isSearching && (
         <SearchField
           label={t('filters.searchField')}
           autoFocus
-
           onSearch={(query) => onChange({ query })}
         />
       )}
@@ -65,17 +73,10 @@ export function EventFilters({ area, filters, onChange }) {
         onClose={datesSheet.close}
         title={t('filters.datesTitle')}
         options={DATE_FILTERS.map((value) => ({ value, label: t(`filters.dates.${value}`) }))}
-        value={dates}
+        value={filters.dates ?? 'any'}
         onSelect={(value) => onChange({ dates: value === 'any' ? undefined : value })}
       />
-      <OptionSheet
-        isOpen={distanceSheet.isOpen}
-        onClose={distanceSheet.close}
-        title={t('area.distance')}
-        options={area.distanceOptions}
-        value={area.km}
-        onSelect={area.selectDistance}
-      />
+      <EventAreaSheet area={area} isOpen={areaSheet.isOpen} onClose={areaSheet.close} />
     </Column>
   );
 }

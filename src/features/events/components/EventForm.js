@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../api';
 import {
   Button,
-  DateTimeField,
   Screen,
   SectionLabel,
   Segments,
@@ -15,10 +14,11 @@ import {
   useHaptics,
 } from '../../../components';
 import { useSubmit } from '../../../hooks';
-import { buildEventInput, eventFormSchema, MAX_LENGTHS, suggestEnd } from '../eventForm';
+import { buildEventInput, eventFormSchema, MAX_LENGTHS } from '../eventForm';
 import { EVENT_KINDS } from '../eventKinds';
 import { EventCard } from './EventCard';
 import { EventLocationField } from './EventLocationField';
+import { EventTimeFields } from './EventTimeFields';
 
 function EventPreview({ control, club }) {
   const { t } = useTranslation('events');
@@ -65,7 +65,6 @@ export function EventForm({ title, club, defaultValues, notice, submitLabel, onS
     resolver: yupResolver(eventFormSchema),
   });
   const allowLeave = useDiscardGuard(formState.isDirty);
-  const startsAt = useWatch({ control, name: 'startsAt' });
 
   // The error also shows as a toast, because its field can be scrolled out of view.
   function showFieldError(error) {
@@ -110,22 +109,7 @@ export function EventForm({ title, club, defaultValues, notice, submitLabel, onS
         maxLength={MAX_LENGTHS.title}
         returnKeyType="done"
       />
-      <DateTimeField
-        control={control}
-        name="startsAt"
-        label={t('form.start')}
-        timeZone={club.timeZone}
-        minimumDate={new Date()}
-      />
-      <DateTimeField
-        control={control}
-        name="endsAt"
-        label={t('form.end')}
-        timeZone={club.timeZone}
-        minimumDate={new Date(startsAt)}
-        defaultDate={suggestEnd(startsAt)}
-        isClearable
-      />
+      <EventTimeFields control={control} timeZone={club.timeZone} />
       <TextField
         control={control}
         name="description"

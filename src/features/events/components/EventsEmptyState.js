@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetNearestEventQuery } from '../../../api';
-import { EmptyState } from '../../../components';
+import { EmptyState, getQueryStatus, Skeleton } from '../../../components';
 import { formatDistance, useDisclosure } from '../../../utils';
 import { MAX_DISTANCE_KM } from '../useEventArea';
 import { EventAreaSheet } from './EventAreaSheet';
@@ -11,7 +11,8 @@ export function EventsEmptyState({ area, search, onClearFilters }) {
   const { t } = useTranslation('events');
   const areaSheet = useDisclosure();
   const { km, saved, ...nearestSearch } = search;
-  const nearest = useGetNearestEventQuery(nearestSearch, { skip: saved }).currentData?.location;
+  const nearestQuery = useGetNearestEventQuery(nearestSearch, { skip: saved });
+  const nearest = nearestQuery.currentData?.location;
   const isFiltered = Boolean(search.kind || search.dates || search.query);
   const clearAction = { label: t('empty.clearFilters'), onPress: onClearFilters };
 
@@ -23,6 +24,9 @@ export function EventsEmptyState({ area, search, onClearFilters }) {
         action={{ label: t('empty.showAll'), onPress: onClearFilters }}
       />
     );
+  }
+  if (getQueryStatus(nearestQuery) === 'loading') {
+    return <Skeleton shape="covers" />;
   }
 
   const title = t(isFiltered ? 'empty.filteredTitle' : 'empty.title', {

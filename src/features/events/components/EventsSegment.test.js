@@ -73,10 +73,27 @@ describe('EventsSegment', () => {
   it('requests the selected dates', async () => {
     const { server } = await renderSegment();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Any date' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Dates' }));
     await userEvent.press(await screen.findByText('This weekend'));
 
     await expectLastSearch(server, { dates: 'weekend' });
+  });
+
+  it('requests the selected distance', async () => {
+    const { server } = await renderSegment();
+
+    await userEvent.press(screen.getByRole('button', { name: /^Distance/ }));
+    await userEvent.press(await screen.findByText(/^10\skm/));
+
+    await expectLastSearch(server, { km: 10 });
+  });
+
+  it('requests only saved events when Saved is checked', async () => {
+    const { server } = await renderSegment();
+
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Saved' }));
+
+    await expectLastSearch(server, { saved: true });
   });
 
   it('requests the typed text', async () => {
@@ -107,6 +124,15 @@ describe('EventsSegment', () => {
     await waitFor(() =>
       expect(server.getRequests('updateSettings')[0].body).toEqual({ radiusKm: 70 }),
     );
+  });
+
+  it('offers no empty-state action until the nearest event has loaded', async () => {
+    const responses = { listEvents: createPage([]), getNearestEvent: () => new Promise(() => {}) };
+    const { server } = await renderSegment({ responses });
+
+    await waitFor(() => expect(server.getRequests('getNearestEvent')).toHaveLength(1));
+
+    expect(screen.queryByRole('button', { name: 'Try another city' })).toBeNull();
   });
 
   it('widens a trip without changing the profile', async () => {

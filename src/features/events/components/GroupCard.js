@@ -5,17 +5,22 @@ import { createStyles } from '../../../theme';
 import { listGroupClubs, listGroupEvents } from '../mapPins';
 import { EventRow } from './EventRow';
 
-/** The events and clubs of the selected pin. It leaves the map's attribution line uncovered. */
+/** The selected pin's events, and its clubs that have none. It leaves the attribution uncovered. */
 export function GroupCard({ group }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const events = listGroupEvents(group);
+  const clubsWithoutEvents = listGroupClubs(group).filter(
+    (club) => !events.some((event) => event.clubId === club.id),
+  );
+
   return (
     <ScrollView style={styles.card}>
       <ListGroup>
-        {listGroupEvents(group).map((event) => (
+        {events.map((event) => (
           <EventRow key={event.id} event={event} />
         ))}
-        {listGroupClubs(group).map((club) => (
+        {clubsWithoutEvents.map((club) => (
           <ListRow
             key={club.id}
             icon="tennis"

@@ -16,7 +16,11 @@ export function PinMap({ failureMessage, isCompact, ...mapProps }) {
   if (isMapAvailable && !hasFailed) {
     return <MapView isDark={isDark} onLoadError={handleLoadError} {...mapProps} />;
   }
-  const retryAction = { label: t('common:actions.retry'), onPress: () => setHasFailed(false) };
+  const retryAction = {
+    label: t('common:actions.retry'),
+    icon: 'refresh',
+    onPress: () => setHasFailed(false),
+  };
   const failure = (
     <EmptyState
       icon="map-marker-off"

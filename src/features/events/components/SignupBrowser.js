@@ -3,7 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { EmptyState, Icon, IconButton, ProgressBar, Row, Screen, Text } from '../../../components';
+import {
+  CourtIllustration,
+  EmptyState,
+  Icon,
+  IconButton,
+  ProgressBar,
+  Row,
+  Screen,
+  Text,
+} from '../../../components';
 import { useServices } from '../../../services';
 import { createStyles } from '../../../theme';
 import { isHttpsUrl, isSystemUrl, openExternalUrl, parseHostname } from '../externalLinks';
@@ -58,9 +67,10 @@ export function SignupBrowser({ url }) {
       return (
         <StateScroller>
           <EmptyState
+            illustration={<CourtIllustration isBallOut />}
             title={t('browser.failedTitle')}
             message={t('browser.failedMessage', { hostname })}
-            action={{ label: t('common:actions.retry'), onPress: retryLoad }}
+            action={{ label: t('common:actions.retry'), icon: 'refresh', onPress: retryLoad }}
             secondaryActions={[browserAction]}
           />
         </StateScroller>

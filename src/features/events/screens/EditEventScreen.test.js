@@ -1,13 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../../test';
 import { createTestClub } from '../../../../test/fixtures/clubs';
 import { createTestEvent } from '../../../../test/fixtures/events';
 import { EditEventScreen } from './EditEventScreen';
 
 function renderForm() {
+  const getEvent = createTestEvent({ endsAt: '2030-01-13T12:00:00.000Z', saveCount: 14 });
   return renderWithProviders(<EditEventScreen />, {
     params: { clubId: 'club-encinas', eventId: 'event-open' },
-    responses: { getClub: createTestClub(), getEvent: createTestEvent({ saveCount: 14 }) },
+    responses: { getClub: createTestClub(), getEvent },
   });
 }
 
@@ -16,6 +17,19 @@ describe('EditEventScreen', () => {
     await renderForm();
 
     expect(await screen.findByText("We'll tell the 14 players who saved it.")).toBeOnTheScreen();
+  });
+
+  it('moves the end with the start', async () => {
+    await renderForm();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Start: date' }));
+    const picker = await screen.findByTestId('date-time-picker');
+    fireEvent(picker, 'change', new Date('2030-01-20T08:00:00Z'));
+    await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+    expect(screen.getByRole('button', { name: 'End (optional): date' })).toHaveTextContent(
+      /20 Jan/,
+    );
   });
 
   it('applies a refetched event to the unedited fields only', async () => {

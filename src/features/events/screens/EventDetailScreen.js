@@ -13,19 +13,20 @@ import {
 } from '../../../components';
 import { useOpenTab } from '../../../hooks';
 import { useServices } from '../../../services';
-import { formatRelativeTime, joinDetails } from '../../../utils';
+import { joinDetails } from '../../../utils';
 import { EventActions } from '../components/EventActions';
 import { EventDetails } from '../components/EventDetails';
 import { EventMenuButton } from '../components/EventMenuButton';
 import { PendingScreen } from '../components/PendingScreen';
-import { formatEventStart, isEventOpen } from '../eventDates';
+import { formatCountdown, formatEventStart, isEventOpen } from '../eventDates';
 import { EVENT_KINDS } from '../eventKinds';
 
 const MAX_DISPLAY_TITLE_LENGTH = 48;
 
-function EventHeading({ event: { kind, status, startsAt, title } }) {
+function EventHeading({ event }) {
   const { t } = useTranslation('events');
-  const timing = status === 'upcoming' ? formatRelativeTime(startsAt) : t(`status.${status}`);
+  const { kind, status, title } = event;
+  const timing = status === 'upcoming' ? formatCountdown(event) : t(`status.${status}`);
   return (
     <Column gap="xs" align="flex-start">
       <Tag

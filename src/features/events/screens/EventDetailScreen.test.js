@@ -29,7 +29,28 @@ describe('EventDetailScreen', () => {
     expect(await screen.findByText('Elena, Tomás and 12 others saved this')).toBeOnTheScreen();
   });
 
-  it('opens the report form for the event', async () => {
+  it('shows no save count when only the player saved the event', async () => {
+    await renderDetail({ isSaved: true, saveCount: 1 });
+
+    await screen.findByText('About');
+
+    expect(screen.queryByText(/saved this/)).toBeNull();
+  });
+
+  it('opens the profile of a friend who saved the event', async () => {
+    const friend = createTestPlayerSummary({ id: 'user-elena', displayName: 'Elena Soto' });
+    const { getCurrentRoute } = await renderDetail({ savedByFriends: [friend], saveCount: 1 });
+
+    await pressButton(/Elena saved this/);
+    await pressButton(/Elena Soto/);
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'PlayerProfile',
+      params: { playerId: friend.id },
+    });
+  });
+
+  it('opens the report form from the menu', async () => {
     const { getCurrentRoute } = await renderDetail();
 
     await pressButton('Options for Winter Clay Open');
