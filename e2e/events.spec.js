@@ -137,6 +137,18 @@ test('Retry loads a sign-up page that failed', async ({ openApp }) => {
   await expect(page.frameLocator('iframe').getByText('Entry form')).toBeVisible();
 });
 
+test('an admin duplicates an event', async ({ openApp }) => {
+  await createEvent(club);
+  const page = await openApp(club.admin, `/clubs/${club.id}/events`);
+
+  await selectMenuOption(page, 'Duplicate');
+  await getButton(page, 'Post event').click();
+  await expect(getButton(page, 'Share')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(getEventItem(page)).toHaveCount(2);
+});
+
 test('markup in a title stays text on the public page', async ({ apiUrl, openApp }) => {
   const title = '<b>Open</b> & "<script>alert(1)</script>"';
   const event = await createEvent(club, { title });

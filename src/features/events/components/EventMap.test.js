@@ -47,6 +47,18 @@ describe('EventMap', () => {
     });
   });
 
+  it('omits the row of a club whose events are on the card', async () => {
+    const [event] = getEventMap.events;
+    const club = { ...getEventMap.clubs[0], id: event.clubId, lat: event.lat, lon: event.lon };
+    await renderWithProviders(<EventMap search={{}} />, {
+      responses: { getEventMap: { ...getEventMap, clubs: [club] } },
+    });
+
+    await userEvent.press(await screen.findByRole('button', GROUP_PIN));
+
+    expect(screen.queryByText(club.name)).toBeNull();
+  });
+
   it('merges pins when the map zooms out', async () => {
     await renderMap();
 

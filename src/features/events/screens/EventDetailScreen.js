@@ -21,7 +21,12 @@ import { PendingScreen } from '../components/PendingScreen';
 import { formatCountdown, formatEventStart, isEventOpen } from '../eventDates';
 import { EVENT_KINDS } from '../eventKinds';
 
-const MAX_DISPLAY_TITLE_LENGTH = 48;
+const MAX_SHORT_TITLE_LENGTH = 36;
+
+/** A long title fills the cover, so it gets smaller type and no ball behind it. */
+function hasLongTitle({ title }) {
+  return title.length > MAX_SHORT_TITLE_LENGTH;
+}
 
 function EventHeading({ event }) {
   const { t } = useTranslation('events');
@@ -34,11 +39,7 @@ function EventHeading({ event }) {
         icon={EVENT_KINDS[kind].icon}
         label={joinDetails(t(`kind.${kind}`), timing)}
       />
-      <Text
-        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'headline' : 'display'}
-        color="onCover"
-        role="heading"
-      >
+      <Text variant={hasLongTitle(event) ? 'headline' : 'display'} color="onCover" role="heading">
         {title}
       </Text>
     </Column>
@@ -80,7 +81,7 @@ export function EventDetailScreen({ route }) {
     <CoverScreen
       title={event.title}
       surface={EVENT_KINDS[event.kind].surface}
-      hasBall
+      hasBall={!hasLongTitle(event)}
       coverContent={<EventHeading event={event} />}
       headerRight={
         <Row>
