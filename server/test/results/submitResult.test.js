@@ -148,3 +148,12 @@ test("returns 409 when a player edits the other player's pending score", async (
 
   await requestEdit(server, { user: opponent, match, score: OPPONENT_WIN }).expect(409);
 });
+
+test('returns 409 for an edit once the match has had five scores', async () => {
+  const { match, creator } = await createPendingMatch(server);
+  for (const score of ['6-0 6-0', '6-0 6-1', '6-0 6-2', '6-0 6-3']) {
+    await requestEdit(server, { user: creator, match, score }).expect(200);
+  }
+
+  await requestEdit(server, { user: creator, match, score: '6-0 6-4' }).expect(409);
+});

@@ -26,7 +26,7 @@ import {
   requestSubmission,
 } from '../support/resultFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createTestUser, setTestUserStatus } from '../support/userFixtures.js';
+import { createTestBlock, createTestUser } from '../support/userFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const server = setUpTestServer();
@@ -150,22 +150,11 @@ test('validates a result whose 72 h ended while no server was running', async ()
   }
 });
 
-test('validates a pending loss after its player deletes their account', async () => {
-  const { creator, opponent } = await createPendingMatch(server);
-  await setTestUserStatus(server, opponent, 'deleted');
+test('confirms the result of a player who is blocked', async () => {
+  const { match, creator, opponent } = await createPendingMatch(server);
+  await createTestBlock(server, opponent, creator);
 
-  await runJobsAfter(TIMEOUT_MS);
-
-  assert.deepEqual(await fetchPoints(server, [creator]), [10]);
-});
-
-test('gives a deleted account no trophy', async () => {
-  const { opponent } = await createPendingMatch(server);
-  await setTestUserStatus(server, opponent, 'deleted');
-
-  await runJobsAfter(TIMEOUT_MS);
-
-  assert.deepEqual(await server.db('userTrophies').where({ userId: opponent.id }), []);
+  await requestConfirmation(server, { user: opponent, match }).expect(200);
 });
 
 test('keeps a result pending until 72 h have passed', async () => {
@@ -184,6 +173,15 @@ test('notifies both players of an automatic validation', async () => {
   for (const user of [creator, opponent]) {
     assert.equal((await listDeliveredPushes(server, user)).at(-1).type, 'resultValidated');
   }
+});
+
+test('says in the notification that an unanswered result was counted automatically', async () => {
+  const { opponent } = await createPendingMatch(server);
+
+  await runJobsAfter(TIMEOUT_MS);
+
+  const { title } = (await listDeliveredPushes(server, opponent)).at(-1);
+  assert.equal(title, 'Counted automatically: +3 points');
 });
 
 test('restarts the 72 h when the score is resubmitted', async () => {

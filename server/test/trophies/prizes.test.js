@@ -28,6 +28,11 @@ async function fetchPrize(user) {
   return items[0];
 }
 
+async function countPrizePushes(user) {
+  const pushes = await listDeliveredPushes(server, user);
+  return pushes.filter(({ type }) => type === 'prizeUnlocked').length;
+}
+
 test('unlocks a prize when a validation reaches pointsRequired', async () => {
   await addPrize(10);
 
@@ -55,8 +60,7 @@ test('notifies a player once of an unlocked prize', async () => {
 
   await createMatchHistory(server, { ...players, scores: [CREATOR_WIN, CREATOR_WIN] });
 
-  const pushes = await listDeliveredPushes(server, players.creator);
-  assert.equal(pushes.filter(({ type }) => type === 'prizeUnlocked').length, 1);
+  assert.equal(await countPrizePushes(players.creator), 1);
 });
 
 test('add-prize unlocks the prize for players who already have the points', async () => {
@@ -65,6 +69,23 @@ test('add-prize unlocks the prize for players who already have the points', asyn
   await addPrize(10);
 
   assert.notEqual((await fetchPrize(creator)).unlockedAt, null);
+});
+
+test('add-prize notifies the players who already have the points', async () => {
+  const { creator } = await createValidatedMatch(server);
+
+  await addPrize(10);
+
+  assert.equal(await countPrizePushes(creator), 1);
+});
+
+test('edit-prize does not notify a player who already unlocked the prize', async () => {
+  const prizeId = await addPrize(10);
+  const { creator } = await createValidatedMatch(server);
+
+  await server.runOperator('edit-prize', prizeId, '--points', '5');
+
+  assert.equal(await countPrizePushes(creator), 1);
 });
 
 test('add-prize refuses points that are not a positive integer', async () => {

@@ -28,19 +28,22 @@ export function insertUnlocksForUser(db, { userId, now }) {
   );
 }
 
+/** Unlocks `prizeId` for the players who have its points, and returns the ids of the new ones. */
 export async function insertUnlocksForPrize(db, { prizeId, now }) {
   // Without the lock, this transaction and a concurrent validation could each miss the other's
   // uncommitted row (the prize, the points), and neither would unlock the prize.
   await db.raw('LOCK TABLE user_prizes IN SHARE ROW EXCLUSIVE MODE');
-  await queryRows(
+  const rows = await queryRows(
     db,
     `INSERT INTO user_prizes (user_id, prize_id, unlocked_at)
      SELECT u.id, p.id, :now FROM prizes p
      JOIN users u ON u.points >= p.points_required AND u.status <> 'deleted'
      WHERE p.id = :prizeId AND p.retired_at IS NULL
-     ON CONFLICT DO NOTHING`,
+     ON CONFLICT DO NOTHING
+     RETURNING user_id`,
     { prizeId, now },
   );
+  return rows.map(({ userId }) => userId);
 }
 
 /** Lists the current prizes, and the retired ones that `userId` unlocked. */

@@ -21,32 +21,39 @@ export function listPrizes(context, { userId }) {
   return listPrizesForUser(context.db, { userId });
 }
 
+function notifyPrizeUnlocked(context, { userIds, title }) {
+  return notifyUsers(context, { userIds, type: 'prizeUnlocked', data: { title } });
+}
+
 export async function unlockPrizes(context, { userId }) {
   const prizes = await insertUnlocksForUser(context.db, { userId, now: context.clock.now() });
   for (const { title } of prizes) {
-    await notifyUsers(context, { userIds: [userId], type: 'prizeUnlocked', data: { title } });
+    await notifyPrizeUnlocked(context, { userIds: [userId], title });
   }
 }
 
-/** The new prize unlocks at once for every player who already has `pointsRequired`. */
-export function addPrize(outerContext, { title, description, claimInstructions, pointsRequired }) {
-  return runInTransaction(outerContext, async ({ db, clock }) => {
-    const now = clock.now();
-    const fields = { title, description, claimInstructions, pointsRequired };
-    const prize = await insertPrize(db, { ...fields, createdAt: now });
-    await insertUnlocksForPrize(db, { prizeId: prize.id, now });
-    return prize;
+/** Runs `writePrize(db)`, and unlocks the prize that it returns for everyone with its points. */
+async function savePrize(context, writePrize) {
+  const { prize, userIds } = await runInTransaction(context, async ({ db, clock }) => {
+    const row = await writePrize(db);
+    return {
+      prize: row,
+      userIds: await insertUnlocksForPrize(db, { prizeId: row.id, now: clock.now() }),
+    };
   });
+  // After the commit, because the transaction's lock on user_prizes delays every validation.
+  await notifyPrizeUnlocked(context, { userIds, title: prize.title });
+  return prize;
+}
+
+export function addPrize(context, fields) {
+  return savePrize(context, (db) => insertPrize(db, { ...fields, createdAt: context.clock.now() }));
 }
 
 /** A lower `changes.pointsRequired` unlocks the prize for more players; a higher one locks none. */
-export function editPrize(outerContext, { prizeId, changes }) {
-  return runInTransaction(outerContext, async (context) => {
-    await assertPrizeExists(context, { prizeId });
-    const prize = await updatePrize(context.db, { prizeId, changes });
-    await insertUnlocksForPrize(context.db, { prizeId, now: context.clock.now() });
-    return prize;
-  });
+export async function editPrize(context, { prizeId, changes }) {
+  await assertPrizeExists(context, { prizeId });
+  return savePrize(context, (db) => updatePrize(db, { prizeId, changes }));
 }
 
 export async function retirePrize(context, { prizeId }) {

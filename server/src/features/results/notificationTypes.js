@@ -2,6 +2,19 @@ import { formatScore } from './scoreText.js';
 
 // In `data`, `sets` and `isWin` are from the recipient's side.
 
+const VALIDATION_TITLES = {
+  en: {
+    opponent: 'Result confirmed',
+    timeout: 'Counted automatically',
+    operator: 'Result settled',
+  },
+  es: {
+    opponent: 'Resultado confirmado',
+    timeout: 'Confirmado automáticamente',
+    operator: 'Resultado resuelto',
+  },
+};
+
 const TEXTS = {
   en: {
     confirmAction: 'Confirm',
@@ -17,7 +30,7 @@ const TEXTS = {
       ].join(' '),
     }),
     resultValidated: ({ actorName, score, isWin, points, source }) => ({
-      title: `${source === 'operator' ? 'Result settled' : 'Result confirmed'}: +${points} points`,
+      title: `${VALIDATION_TITLES.en[source]}: +${points} points`,
       body: `Your ${score} ${isWin ? 'win over' : 'loss to'} ${actorName} now counts.`,
     }),
     notPlayedReport: ({ actorName }) => ({
@@ -43,7 +56,7 @@ const TEXTS = {
       ].join(' '),
     }),
     resultValidated: ({ actorName, score, isWin, points, source }) => ({
-      title: `${source === 'operator' ? 'Resultado resuelto' : 'Resultado confirmado'}: +${points} puntos`,
+      title: `${VALIDATION_TITLES.es[source]}: +${points} puntos`,
       body: `Tu ${isWin ? 'victoria' : 'derrota'} por ${score} contra ${actorName} ya cuenta.`,
     }),
     notPlayedReport: ({ actorName }) => ({

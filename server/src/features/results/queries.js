@@ -2,6 +2,8 @@ import { queryRow, queryRows } from '../../database/query.js';
 
 const CLEAR_DISPUTE_SQL =
   'dispute_reason = NULL, disputed_by = NULL, disputed_at = NULL, corrected_sets = NULL';
+const UNSETTLED_MATCH_SQL = `(m.creator_id = :userId OR m.opponent_id = :userId)
+  AND m.state IN ('pending_validation', 'disputed')`;
 
 export function findResult(db, { matchId }) {
   return queryRow(db, 'SELECT * FROM match_results WHERE match_id = :matchId', { matchId });
@@ -74,6 +76,15 @@ export async function insertPlayerResults(db, { playerResults }) {
   await db('playerResults').insert(playerResults);
 }
 
+/** Locks the pending and disputed matches of `userId` until the transaction ends. */
+export async function lockUnsettledMatches(db, { userId }) {
+  await queryRows(
+    db,
+    `SELECT id FROM matches m WHERE ${UNSETTLED_MATCH_SQL} ORDER BY id FOR UPDATE`,
+    { userId },
+  );
+}
+
 /** Flags the unsettled results of a deleted account and removes the reasons that it wrote. */
 export async function markResultsOfDeletedPlayer(db, { userId }) {
   await queryRows(
@@ -82,9 +93,7 @@ export async function markResultsOfDeletedPlayer(db, { userId }) {
      SET has_deleted_player = true,
        dispute_reason = CASE WHEN r.disputed_by = :userId THEN NULL ELSE r.dispute_reason END
      FROM matches m
-     WHERE m.id = r.match_id
-       AND (m.creator_id = :userId OR m.opponent_id = :userId)
-       AND m.state IN ('pending_validation', 'disputed')`,
+     WHERE m.id = r.match_id AND ${UNSETTLED_MATCH_SQL}`,
     { userId },
   );
 }

@@ -4,6 +4,8 @@ import { calculateMatchPoints } from './points.js';
 
 const RESPONSE_TIMEOUT_MS = 72 * HOUR_MS;
 const MAX_DISPUTE_COUNT = 3;
+// Each edit notifies the opponent and restarts the 72 h, so edits end at this resultVersion.
+const MAX_EDITED_RESULT_VERSION = 5;
 
 /** The values of a match that has no match_results row. */
 const EMPTY_RESULT = {
@@ -33,6 +35,10 @@ export function requiresOperator(result) {
   return result.disputeCount >= MAX_DISPUTE_COUNT || result.hasDeletedPlayer;
 }
 
+function isEditable(result) {
+  return result.resultVersion < MAX_EDITED_RESULT_VERSION && !result.hasDeletedPlayer;
+}
+
 function formatInstant(instant) {
   return instant ? new Date(instant).toISOString() : null;
 }
@@ -40,9 +46,9 @@ function formatInstant(instant) {
 /** Builds the MatchResultFields of the API from a matches row and its match_results row or null. */
 export function buildResultFields({ match, result: storedResult, viewerId }) {
   const result = storedResult ?? EMPTY_RESULT;
-  const playersOnly = isParticipant(match, viewerId) ? result : EMPTY_RESULT;
+  const privateResult = isParticipant(match, viewerId) ? result : EMPTY_RESULT;
   const isPending = match.state === 'pending_validation';
-  const isCancellationPending = match.state === 'accepted' && playersOnly.notPlayedBy !== null;
+  const isCancellationPending = match.state === 'accepted' && privateResult.notPlayedBy !== null;
 
   return {
     resultVersion: result.resultVersion,
@@ -56,11 +62,11 @@ export function buildResultFields({ match, result: storedResult, viewerId }) {
       ? { winner: result.winnerPoints, loser: result.loserPoints }
       : null,
     validationSource: result.validationSource,
-    disputedBy: playersOnly.disputedBy,
-    disputeReason: playersOnly.disputeReason,
-    correctedSets: playersOnly.correctedSets,
+    disputedBy: privateResult.disputedBy,
+    disputeReason: privateResult.disputeReason,
+    correctedSets: privateResult.correctedSets,
     requiresOperator: match.state === 'disputed' && requiresOperator(result),
-    notPlayedBy: playersOnly.notPlayedBy,
+    notPlayedBy: privateResult.notPlayedBy,
     autoCancelsAt: isCancellationPending
       ? formatInstant(getResponseDeadline(result.notPlayedAt))
       : null,
@@ -80,7 +86,7 @@ export function listResultActions({ match, result: storedResult, viewerId, now }
   if (match.state === 'pending_validation' && result.submittedBy !== viewerId) {
     return ['validate'];
   }
-  if (match.state === 'pending_validation' && !result.hasDeletedPlayer) {
+  if (match.state === 'pending_validation' && isEditable(result)) {
     return ['editResult'];
   }
   if (match.state === 'disputed' && !requiresOperator(result)) {
