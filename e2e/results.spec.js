@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 import {
   createPendingMatch,
   createPlayedMatch,
-  createRivals,
+  createMatchPlayers,
   createValidatedMatch,
   CREATOR_WIN,
   OPPONENT_WIN,
@@ -17,7 +17,7 @@ test('a submitted score is pending and the opponent is asked to validate it', as
   createPlayer,
   openApp,
 }) => {
-  const { creator, opponent } = await createRivals(createPlayer);
+  const { creator, opponent } = await createMatchPlayers(createPlayer);
   const match = await createPlayedMatch({ creator, opponent });
   const opponentPage = await openApp(opponent, '/home');
   const page = await openApp(creator, '/home');
@@ -35,7 +35,7 @@ test('6–5, 6–2 is refused as an invalid set, with the input kept', async ({
   createPlayer,
   openApp,
 }) => {
-  const { creator, opponent } = await createRivals(createPlayer);
+  const { creator, opponent } = await createMatchPlayers(createPlayer);
   const match = await createPlayedMatch({ creator, opponent });
   const page = await openApp(creator, `/m/${match.id}/result`);
 
@@ -47,11 +47,26 @@ test('6–5, 6–2 is refused as an invalid set, with the input kept', async ({
   expect((await creator.api.get(`/matches/${match.id}`)).state).toBe('played');
 });
 
+test('the reason for a refused tiebreak shows above the keypad of a small phone', async ({
+  createPlayer,
+  openApp,
+}) => {
+  const { creator, opponent } = await createMatchPlayers(createPlayer);
+  const match = await createPlayedMatch({ creator, opponent });
+  const viewport = { width: 320, height: 600 };
+  const page = await openApp(creator, `/m/${match.id}/result`, { viewport });
+
+  await pressDigits(page, '767662');
+  await clickButton(page, 'Submit result');
+
+  await expect(page.getByText("A tiebreak can't end 7–6.")).toBeInViewport({ ratio: 1 });
+});
+
 test('a 22–20 tiebreak is entered on the keypad and accepted', async ({
   createPlayer,
   openApp,
 }) => {
-  const { creator, opponent } = await createRivals(createPlayer);
+  const { creator, opponent } = await createMatchPlayers(createPlayer);
   const match = await createPlayedMatch({ creator, opponent });
   const page = await openApp(opponent, `/m/${match.id}`);
 
@@ -66,7 +81,7 @@ test('a confirmation from Home gives both players points, a grid row and a troph
   createPlayer,
   openApp,
 }) => {
-  const { creator, opponent } = await createRivals(createPlayer);
+  const { creator, opponent } = await createMatchPlayers(createPlayer);
   await createPendingMatch({ creator, opponent });
   const winnerPage = await openApp(creator, '/results');
   await expect(winnerPage.getByText('No results yet')).toBeVisible();
@@ -90,7 +105,7 @@ test('a disputed score is corrected, resubmitted and confirmed', async ({
   createPlayer,
   openApp,
 }) => {
-  const { creator, opponent } = await createRivals(createPlayer);
+  const { creator, opponent } = await createMatchPlayers(createPlayer);
   const match = await createPendingMatch({ creator, opponent });
   const creatorPage = await openApp(creator, `/m/${match.id}`);
   const opponentPage = await openApp(opponent, '/home');
@@ -110,7 +125,7 @@ test('a match is cancelled when both players say that it was not played', async 
   createPlayer,
   openApp,
 }) => {
-  const { creator, opponent } = await createRivals(createPlayer);
+  const { creator, opponent } = await createMatchPlayers(createPlayer);
   const match = await createPlayedMatch({ creator, opponent });
   await creator.api.post(`/matches/${match.id}/not-played`);
   const page = await openApp(opponent, `/m/${match.id}`);
@@ -125,12 +140,12 @@ test('Stats shows the record against an opponent of three matches', async ({
   createPlayer,
   openApp,
 }) => {
-  const rivals = await createRivals(createPlayer);
+  const players = await createMatchPlayers(createPlayer);
   for (const sets of [CREATOR_WIN, OPPONENT_WIN, CREATOR_WIN]) {
-    await createValidatedMatch({ ...rivals, sets });
+    await createValidatedMatch({ ...players, sets });
   }
 
-  const page = await openApp(rivals.creator, '/stats');
+  const page = await openApp(players.creator, '/stats');
 
   await expect(page.getByRole('button', { name: /Bruno Gil 3 matches/ })).toContainText('2–1');
 });
@@ -139,7 +154,7 @@ test('a trophy earned while the app was closed gets confetti once', async ({
   createPlayer,
   openApp,
 }) => {
-  const { creator, opponent } = await createRivals(createPlayer);
+  const { creator, opponent } = await createMatchPlayers(createPlayer);
   await createValidatedMatch({ creator, opponent });
 
   const page = await openApp(creator, '/home', { reducedMotion: 'no-preference' });
@@ -156,8 +171,8 @@ test('a prize that the operator adds is unlocked for a player with the points', 
   openApp,
   runOperator,
 }) => {
-  const rivals = await createRivals(createPlayer);
-  await createValidatedMatch(rivals);
+  const players = await createMatchPlayers(createPlayer);
+  await createValidatedMatch(players);
 
   await runOperator(
     'add-prize',
@@ -167,7 +182,7 @@ test('a prize that the operator adds is unlocked for a player with the points', 
     '--claim=Ask at the desk',
   );
 
-  const page = await openApp(rivals.creator, '/trophies');
+  const page = await openApp(players.creator, '/trophies');
   await expect(page.getByText('Ask at the desk')).toBeVisible();
 });
 

@@ -41,12 +41,18 @@ async function showLongHistory({ page }) {
   await page.getByText('513', { exact: true }).waitFor();
 }
 
+function createOpponentPath(appPath) {
+  return async ({ api }) =>
+    `${appPath}?playerId=${(await api.get('/opponents')).items[0].player.id}`;
+}
+
 defineScreens([
   defineOneMatchScreen('stats-one-match', '/stats'),
   defineOneMatchScreen('ranking-two-players', '/find?segment=ranking'),
   { name: 'stats-long-history', path: '/stats', prepare: showLongHistory },
   { name: 'stats', path: '/stats', states: ALL_STATES },
   { name: 'stats-records', path: '/stats', prepare: createScrollAction('stats:situations.title') },
+  { name: 'stats-opponent', path: createOpponentPath('/stats') },
   { name: 'ranking', path: '/find?segment=ranking', states: ALL_STATES },
   {
     name: 'ranking-own-row',
@@ -59,6 +65,7 @@ defineScreens([
         .click(),
   },
   { name: 'trophies', path: '/trophies', states: ALL_STATES },
+  { name: 'trophies-opponent', path: createOpponentPath('/trophies') },
   {
     name: 'trophies-prizes',
     path: '/trophies',

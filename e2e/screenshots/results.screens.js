@@ -3,6 +3,7 @@ import { defineScreens } from '../support/defineScreens';
 import {
   createPendingMatch,
   createPlayedMatch,
+  createValidatedMatch,
   CREATOR_WIN,
   disputeMatch,
   OPPONENT_WIN,
@@ -22,12 +23,42 @@ function createDemoMatchPath(state, suffix = '') {
 
 /** A screen on a new match between two other players, so that the demo player's data stays. */
 function defineNewMatchScreen({ createMatch, suffix = '', ...screen }) {
-  async function createPath({ account, apiUrl }) {
+  async function createPath({ account, apiUrl, database }) {
     const opponent = await createAccount({ apiUrl, login: 'demo-37' });
-    const match = await createMatch({ creator: account, opponent });
+    const match = await createMatch({ creator: account, opponent }, database);
     return `/m/${match.id}${suffix}`;
   }
   return { login: 'demo-39', path: createPath, ...screen };
+}
+
+/** The same kind of match, as a friend of its creator sees it. */
+function defineFriendMatchScreen({ name, createMatch }) {
+  async function createPath({ account, apiUrl }) {
+    const creator = await createAccount({ apiUrl, login: 'demo-39' });
+    const opponent = await createAccount({ apiUrl, login: 'demo-37' });
+    await account.api.put(`/friends/${creator.id}`);
+    await creator.api.put(`/friends/${account.id}`);
+    return `/m/${(await createMatch({ creator, opponent })).id}`;
+  }
+  return { name, login: 'demo-36', path: createPath };
+}
+
+function defineValidationSourceScreen(source) {
+  async function createMatch(players, database) {
+    const match = await createValidatedMatch(players);
+    await database.query('UPDATE match_results SET validation_source = $1 WHERE match_id = $2', [
+      source,
+      match.id,
+    ]);
+    await database.query('UPDATE user_trophies SET seen_at = earned_at');
+    return match;
+  }
+  return defineNewMatchScreen({ name: `result-section-validated-by-${source}`, createMatch });
+}
+
+async function createMatchDisputedAsNotPlayed(players) {
+  const match = await createPendingMatch(players);
+  return disputeMatch({ match, player: players.opponent, reason: 'Rain stopped us at 3–2.' });
 }
 
 async function createReportedMatch(players) {
@@ -45,6 +76,15 @@ async function createMatchDisputedThreeTimes({ creator, opponent }) {
 }
 
 const getEnterResultPath = createDemoMatchPath('played', '/result');
+const getDisputePath = createDemoMatchPath('pending_validation', '/dispute');
+
+function defineRefusedScoreScreen(name, digits) {
+  async function submitDigits({ page, t }) {
+    await pressDigits(page, digits);
+    await page.getByRole('button', { name: t('results:enter.submit') }).click();
+  }
+  return { name, path: getEnterResultPath, prepare: submitDigits };
+}
 
 defineScreens([
   {
@@ -58,14 +98,8 @@ defineScreens([
     path: getEnterResultPath,
     prepare: ({ page }) => pressDigits(page, '76746712'),
   },
-  {
-    name: 'result-enter-refused',
-    path: getEnterResultPath,
-    async prepare({ page, t }) {
-      await pressDigits(page, '6562');
-      await page.getByRole('button', { name: t('results:enter.submit') }).click();
-    },
-  },
+  defineRefusedScoreScreen('result-enter-refused', '6562'),
+  defineRefusedScoreScreen('result-enter-refused-tiebreak', '767662'),
   {
     name: 'result-not-played-sheet',
     path: getEnterResultPath,
@@ -79,7 +113,29 @@ defineScreens([
     prepare: ({ page }) => pressDigits(page, '64367675466'),
   }),
   { name: 'result-validate', path: createDemoMatchPath('pending_validation', '/validate') },
-  { name: 'result-dispute', path: createDemoMatchPath('pending_validation', '/dispute') },
+  { name: 'result-dispute', path: getDisputePath },
+  {
+    name: 'result-dispute-tiebreak',
+    path: getDisputePath,
+    prepare: ({ page }) => pressDigits(page, '767'),
+  },
+  {
+    name: 'result-dispute-same-score',
+    path: getDisputePath,
+    prepare: ({ page }) => pressDigits(page, '645763'),
+  },
+  {
+    name: 'result-dispute-not-played',
+    path: getDisputePath,
+    async prepare({ page, t }) {
+      await page.getByRole('tab', { name: t('results:dispute.notPlayed') }).click();
+      await page.getByRole('button', { name: t('results:dispute.submit') }).click();
+    },
+  },
+  {
+    name: 'result-validate-done',
+    path: async ({ api }) => `/m/${(await api.get('/results')).items[0].matchId}/validate`,
+  },
   { name: 'result-section-played', path: createDemoMatchPath('played') },
   { name: 'result-section-to-validate', path: createDemoMatchPath('pending_validation') },
   { name: 'result-section-disputed', path: createDemoMatchPath('disputed') },
@@ -101,14 +157,21 @@ defineScreens([
   }),
   defineNewMatchScreen({
     name: 'result-section-disputed-not-played',
-    async createMatch(players) {
-      const match = await createPendingMatch(players);
-      return disputeMatch({ match, player: players.opponent, reason: 'Rain stopped us at 3–2.' });
-    },
+    createMatch: createMatchDisputedAsNotPlayed,
   }),
   defineNewMatchScreen({
     name: 'result-section-operator',
     createMatch: createMatchDisputedThreeTimes,
+  }),
+  defineValidationSourceScreen('timeout'),
+  defineValidationSourceScreen('operator'),
+  defineFriendMatchScreen({
+    name: 'result-section-friend-pending',
+    createMatch: createPendingMatch,
+  }),
+  defineFriendMatchScreen({
+    name: 'result-section-friend-disputed',
+    createMatch: createMatchDisputedAsNotPlayed,
   }),
   { name: 'results-grid', path: '/results', states: ['loading', 'error', 'offline', 'empty'] },
   {

@@ -9,7 +9,7 @@ export const OPPONENT_WIN = [
   { a: 6, b: 7, tbA: 5, tbB: 7 },
 ];
 
-export async function createRivals(createPlayer) {
+export async function createMatchPlayers(createPlayer) {
   return {
     creator: await createPlayer({ displayName: 'Ana Soler' }),
     opponent: await createPlayer({ displayName: 'Bruno Gil' }),

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import { getPagedItems } from '../../../api';
-import { Button, PagedList, Skeleton } from '../../../components';
+import { Button, EmptyState, PagedList, Skeleton } from '../../../components';
 import { useListRankingInfiniteQuery } from '../api';
 import { PinnedRankingRow, RankingRow } from './RankingRow';
 import { Podium } from './Podium';
@@ -17,6 +18,24 @@ function listPodiumEntries(page) {
 
 function renderEntry({ item }) {
   return <RankingRow entry={item} />;
+}
+
+/** Replaces the rows when the podium holds every player of the scope. */
+function NoMorePlayersState() {
+  const { t } = useTranslation('ranking');
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="account-plus-outline"
+      title={t('noMorePlayers.title')}
+      message={t('noMorePlayers.message')}
+      action={{
+        label: t('noMorePlayers.action'),
+        onPress: () => navigation.navigate('ScheduleMatch', { mode: 'link' }),
+      }}
+      isCompact
+    />
+  );
 }
 
 export function RankingList({ scope }) {
@@ -49,8 +68,8 @@ export function RankingList({ scope }) {
   }
 
   function renderHeader() {
-    if (page.isFirstPage) {
-      return <Podium entries={podiumEntries} />;
+    if (start === 'top' || page?.isFirstPage) {
+      return page && <Podium entries={podiumEntries} />;
     }
     return (
       <Button
@@ -71,7 +90,8 @@ export function RankingList({ scope }) {
         query={rankingQuery}
         buildRows={omitPodiumEntries}
         renderItem={renderEntry}
-        header={page && renderHeader()}
+        header={renderHeader()}
+        empty={<NoMorePlayersState />}
         skeleton={<Skeleton shape="detail" count={4} height={200} />}
         isGrouped
       />

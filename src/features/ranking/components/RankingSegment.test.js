@@ -1,5 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createTestPlayerSummary, createTestUser, renderWithProviders } from '../../../../test';
+import {
+  createProblemResponse,
+  createTestPlayerSummary,
+  createTestUser,
+  renderWithProviders,
+} from '../../../../test';
 import { LUCIA } from '../../../../test/fixtures/matches';
 import { pressButtons } from '../../../../test/pressButtons';
 import { RankingSegment } from './RankingSegment';
@@ -66,6 +71,31 @@ test('returns to the podium after a jump', async () => {
   await pressButtons(/^Rank 4,120, Lucía Ferrer/, 'Back to the top');
 
   expect(await screen.findByText('Player 1')).toBeVisible();
+});
+
+test('returns to the podium after a jump that failed', async () => {
+  await renderSegment({
+    listRanking: ({ query }) =>
+      query.start === 'me'
+        ? createProblemResponse(503, 'SERVICE_UNAVAILABLE')
+        : createRankingPage(),
+  });
+  await pressButtons(/^Rank 4,120, Lucía Ferrer/);
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressButtons('Back to the top');
+
+  expect(await screen.findByText('Player 1')).toBeVisible();
+});
+
+test('offers an invite link when the podium holds every player', async () => {
+  const { getCurrentRoute } = await renderSegment({
+    listRanking: createRankingPage({ items: [createEntry(1, 10), createEntry(2, 3)] }),
+  });
+
+  await pressButtons('Invite a friend');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ScheduleMatch', params: { mode: 'link' } });
 });
 
 test('requests the selected scope', async () => {

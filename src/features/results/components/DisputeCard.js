@@ -52,6 +52,7 @@ function ScoreClaim({ match, author, sets }) {
           onPress={resubmitScore}
         />
       )}
+      {!sets && <NotPlayedButton match={match} label={t('disputed.agree')} variant="primary" />}
     </View>
   );
 }
@@ -84,7 +85,6 @@ export function DisputeCard({ match }) {
       {match.allowedActions.includes('submitResult') && (
         <EnterResultButton match={match} label={t('disputed.enterOther')} variant="secondary" />
       )}
-      <NotPlayedButton match={match} />
     </StatusCard>
   );
 }

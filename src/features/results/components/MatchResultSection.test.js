@@ -17,7 +17,10 @@ const ELENA = createTestPlayerSummary({ id: 'user-elena', displayName: 'Elena So
 
 function renderSection(match) {
   return renderWithProviders(<MatchResultSection match={match} />, {
-    responses: { submitResult: createPendingMatch() },
+    responses: {
+      submitResult: createPendingMatch(),
+      reportNotPlayed: createTestMatch({ state: 'cancelled' }),
+    },
   });
 }
 
@@ -49,6 +52,11 @@ test.each([
     'Counted automatically',
   ],
   [
+    'settled by the operator',
+    createValidatedMatch({ validationSource: 'operator' }),
+    'Settled by the Volea team',
+  ],
+  [
     'cancelled as not played',
     createTestMatch({ state: 'cancelled', notPlayedBy: MARCOS.id }),
     'No result',
@@ -77,6 +85,20 @@ test.each([
 
   await screen.findByText('Result sent to Marcos');
   expect(server.getRequests('submitResult')[0].body.sets).toEqual(expectedSets);
+});
+
+test('cancels the match when the player agrees with a not-played dispute', async () => {
+  await renderSection(
+    createDisputedMatch({
+      correctedSets: null,
+      notPlayedBy: MARCOS.id,
+      allowedActions: ['submitResult', 'reportNotPlayed'],
+    }),
+  );
+
+  await pressButtons('Agree', 'Cancel the match');
+
+  expect(await screen.findByText('Match cancelled')).toBeOnTheScreen();
 });
 
 test('offers no action on a dispute that requires the operator', async () => {

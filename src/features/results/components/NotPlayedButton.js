@@ -5,7 +5,7 @@ import { useSubmit } from '../../../hooks';
 import { useMatchSides } from '../useMatchSides';
 
 /** "We didn't play or finish". Renders nothing when the match does not allow it. */
-export function NotPlayedButton({ match, onReported }) {
+export function NotPlayedButton({ match, onReported, ...buttonProps }) {
   const { t } = useTranslation('results');
   const { opponentName: name } = useMatchSides(match);
   const requestConfirmation = useConfirmation();
@@ -41,6 +41,7 @@ export function NotPlayedButton({ match, onReported }) {
       size="medium"
       isPending={isPending}
       onPress={handlePress}
+      {...buttonProps}
     />
   );
 }

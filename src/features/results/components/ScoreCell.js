@@ -24,7 +24,9 @@ export function ScoreCell({ entry, players, cell, superscript = null, isSmall = 
         isInvalid && isSelected && styles.selectedInvalidCell,
       ]}
     >
-      <Text aria-hidden variant={isSmall ? 'title' : 'headline'}>{value}</Text>
+      <Text aria-hidden variant={isSmall ? 'title' : 'headline'}>
+        {value}
+      </Text>
       {superscript !== null && (
         <Text aria-hidden variant="small" color="textMuted" style={styles.superscript}>
           {superscript}

@@ -96,10 +96,10 @@ export function ScoreEditor({ entry, players }) {
           <SetColumn key={setIndex} entry={entry} players={players} setIndex={setIndex} />
         ))}
       </Row>
+      {scoreError && <ScoreErrorMessage draft={draft} error={scoreError} />}
       {cursor && isTiebreakSet(draft[cursor.setIndex]) && (
         <TiebreakRow entry={entry} players={players} setIndex={cursor.setIndex} />
       )}
-      {scoreError && <ScoreErrorMessage draft={draft} error={scoreError} />}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Column, IconButton, Row, Text, Touchable, useHaptics } from '../../../components';
 import { createStyles } from '../../../theme';
 import { formatCellLabel } from '../formatCellLabel';
@@ -12,12 +13,15 @@ const TIEBREAK_KEY_ROWS = [
   [0, 1, 2, 3, 4],
   [5, 6, 7, 8, 9],
 ];
+// Below this window height, shorter keys keep the tiebreak points and a score error in view.
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 /** `entry` comes from useScoreEntry. */
 export function ScoreKeypad({ entry, players }) {
   const { t } = useTranslation('results');
   const styles = useStyles();
   const { triggerSelection } = useHaptics();
+  const isWindowShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
   const { draft, cursor, pressDigit, pressDelete } = entry;
   const keyRows = isTiebreakField(cursor?.field) ? TIEBREAK_KEY_ROWS : GAME_KEY_ROWS;
 
@@ -47,7 +51,7 @@ export function ScoreKeypad({ entry, players }) {
               key={digit}
               isDisabled={!cursor}
               onPress={() => handleDigitPress(digit)}
-              style={[styles.key, !cursor && styles.disabledKey]}
+              style={[styles.key, isWindowShort && styles.shortKey, !cursor && styles.disabledKey]}
             >
               <Text variant="headline">{digit}</Text>
             </Touchable>
@@ -69,4 +73,5 @@ const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
     borderRadius: radius.input,
     backgroundColor: colors.surfaceVariant,
   },
+  shortKey: { height: sizes.touchTarget },
 }));

@@ -33,8 +33,8 @@ export function SetGames({ set, isCompact }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  cell: { flexDirection: 'row', alignItems: 'flex-start', minWidth: 38, paddingLeft: spacing.sm },
-  compactCell: { minWidth: 22, paddingLeft: 6 },
+  cell: { flexDirection: 'row', alignItems: 'flex-start', minWidth: 34, paddingLeft: spacing.sm },
+  compactCell: { minWidth: 22 },
   invisible: { opacity: 0 },
   winnerGames: { fontFamily: fonts.extraBold },
   loserGames: { fontFamily: fonts.medium },

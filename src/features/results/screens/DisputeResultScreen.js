@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useValidateResultMutation } from '../../../api';
 import {
+  Banner,
   Button,
   Column,
   OfflineBanner,
@@ -42,6 +43,8 @@ function DisputeForm({ match, matchQuery, onDone }) {
   const entry = useScoreEntry(control);
   const allowLeave = useDiscardGuard(formState.isDirty);
   const [validateResult] = useValidateResultMutation();
+  const submittedScore = formatScore(convertSides(match.sets));
+  const isSameScore = hasScore && formatScore(convertDraftToSets(entry.draft)) === submittedScore;
 
   const { submit, isPending } = useSubmit(
     async ({ draft, reason }) => {
@@ -60,7 +63,7 @@ function DisputeForm({ match, matchQuery, onDone }) {
       {hasScore && entry.cursor && <ScoreKeypad entry={entry} players={players} />}
       <Button
         label={t('dispute.submit')}
-        isDisabled={hasScore && !isDraftSubmittable(entry.draft)}
+        isDisabled={isSameScore || (hasScore && !isDraftSubmittable(entry.draft))}
         isPending={isPending}
         onPress={handleSubmit(submit)}
       />
@@ -71,7 +74,7 @@ function DisputeForm({ match, matchQuery, onDone }) {
     <Screen title={t('dispute.title')} footer={footer}>
       <OfflineBanner query={matchQuery} />
       <Text variant="caption" color="textMuted" align="center">
-        {t('dispute.submittedScore', { name, score: formatScore(convertSides(match.sets)) })}
+        {t('dispute.submittedScore', { name, score: submittedScore })}
       </Text>
       <Segments
         label={t('dispute.kind')}
@@ -83,6 +86,7 @@ function DisputeForm({ match, matchQuery, onDone }) {
         onChange={setKind}
       />
       {hasScore && <ScoreEditor entry={entry} players={players} />}
+      {isSameScore && <Banner tone="warning" message={t('dispute.sameScore', { name })} />}
       <TextField
         control={control}
         name="reason"

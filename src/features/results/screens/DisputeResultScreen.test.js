@@ -53,3 +53,12 @@ test('requires a reason', async () => {
   expect(await screen.findByText(i18next.t('common:validation.required'))).toBeVisible();
   expect(server.getRequests('validateResult')).toEqual([]);
 });
+
+test('refuses a corrected score that equals the submitted one', async () => {
+  await renderScreen();
+
+  await pressButtons(...'6463');
+
+  expect(screen.getByText(/That's the score Marcos entered/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Send dispute' })).toBeDisabled();
+});

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, CourtCover, OfflineBanner, Screen, Text } from '../../../components';
-import { useCurrentUser } from '../../../hooks';
+import { Card, OfflineBanner, Screen } from '../../../components';
 import { MatchCaption } from '../components/MatchCaption';
+import { OutcomeCover } from '../components/OutcomeCover';
 import { PendingResultCard } from '../components/PendingResultCard';
 import { ResultActionScreen } from '../components/ResultActionScreen';
 import { Scoreboard } from '../components/Scoreboard';
@@ -10,7 +9,6 @@ import { ValidationButtons } from '../components/ValidationButtons';
 
 export function ValidateResultScreen({ route }) {
   const { t } = useTranslation('results');
-  const user = useCurrentUser();
   const title = t('validate.title');
 
   return (
@@ -23,14 +21,7 @@ export function ValidateResultScreen({ route }) {
         >
           <OfflineBanner query={matchQuery} />
           <MatchCaption match={match} />
-          <CourtCover surface={match.surface} layout="card" hasBall style={styles.cover}>
-            <Text variant="display" color="onCover">
-              {t(match.winnerId === user.id ? 'validate.won' : 'validate.lost')}
-            </Text>
-            <Text variant="bodyStrong" color="onCover">
-              {t('validate.question')}
-            </Text>
-          </CourtCover>
+          <OutcomeCover match={match} caption={t('validate.question')} />
           <Card>
             <Scoreboard match={match} />
           </Card>
@@ -40,5 +31,3 @@ export function ValidateResultScreen({ route }) {
     </ResultActionScreen>
   );
 }
-
-const styles = StyleSheet.create({ cover: { minHeight: 150 } });

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createProblemResponse, renderWithProviders } from '../../../../test';
-import { createPendingMatch, TIEBREAK_SETS } from '../../../../test/fixtures/results';
+import {
+  createPendingMatch,
+  createValidatedMatch,
+  TIEBREAK_SETS,
+} from '../../../../test/fixtures/results';
 import { pressButtons } from '../../../../test/pressButtons';
 import { ValidateResultScreen } from './ValidateResultScreen';
 
@@ -28,6 +32,16 @@ test('confirms the resultVersion on screen', async () => {
     decision: 'confirm',
     resultVersion: 2,
   });
+});
+
+test('shows the outcome after the confirmation', async () => {
+  const { server } = await renderScreen();
+  await screen.findByText('You won');
+  server.setResponse('getMatch', createValidatedMatch());
+
+  await pressButtons('Confirm · +10');
+
+  expect(await screen.findByText('Confirmed. Your points are in.')).toBeVisible();
 });
 
 test('shows the new score after RESULT_CHANGED', async () => {

@@ -11,6 +11,8 @@ const MARKER_RADIUS = 4;
 const COLUMN_COUNT = 10;
 // Keeps the line from rising to the top of the chart within the first few matches.
 const MIN_AXIS_POINTS = 30;
+// Up to this many matches, the line leaves room for a hint on its right.
+const MAX_HINT_MATCH_COUNT = 3;
 
 function sumPoints(matches) {
   return matches.reduce((total, { points }) => total + points, 0);
@@ -29,6 +31,7 @@ function calculateMarkers(trend, width) {
 }
 
 function TrendChart({ trend }) {
+  const { t } = useTranslation('stats');
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const markers = calculateMarkers(trend, width);
@@ -62,6 +65,13 @@ function TrendChart({ trend }) {
           />
         ))}
       </Svg>
+      {trend.length <= MAX_HINT_MATCH_COUNT && (
+        <View style={styles.hint}>
+          <Text variant="caption" color="textMuted" align="center">
+            {t('trend.hint')}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -105,4 +115,14 @@ export function TrendCard({ trend }) {
   );
 }
 
-const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } });
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT },
+  hint: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '28%',
+    right: '10%',
+    justifyContent: 'center',
+  },
+});

@@ -12,6 +12,15 @@ import { TrendCard } from '../components/TrendCard';
 
 const SITUATIONS = ['tiebreaks', 'decidingSets', 'afterLosingFirstSet'];
 
+function StatsSkeleton() {
+  return (
+    <>
+      <Skeleton shape="cards" count={1} height={120} />
+      <Skeleton shape="detail" count={4} height={200} />
+    </>
+  );
+}
+
 function StatsSections({ stats, isOwnStats }) {
   const { t } = useTranslation('stats');
   return (
@@ -62,7 +71,7 @@ export function StatsScreen({ route, navigation }) {
     <Screen title={isOwnStats ? t('ownTitle') : playerTitle} onRefresh={statsQuery.refetch}>
       <QueryState
         query={statsQuery}
-        skeleton={<Skeleton shape="cards" count={3} height={170} />}
+        skeleton={<StatsSkeleton />}
         isEmpty={(stats) => stats.matchCount === 0}
         empty={emptyState}
       >

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, ProgressBar, Row, Text } from '../../../components';
 import { spacing } from '../../../theme';
-import { formatShortDate } from '../../../utils';
+import { createMoment, formatShortDate } from '../../../utils';
 import { TrophyMedal } from './TrophyMedal';
 
 function TrophyTile({ trophy }) {
@@ -10,13 +10,13 @@ function TrophyTile({ trophy }) {
   const { code, progress, threshold, earnedAt } = trophy;
   const title = t(`titles.${code}`);
   const status = earnedAt
-    ? t('earnedOn', { date: formatShortDate(earnedAt, { isInline: true }) })
+    ? `${formatShortDate(earnedAt)} ${createMoment(earnedAt).year()}`
     : t('progress', { progress, threshold });
 
   return (
     <Card
       accessible
-      aria-label={earnedAt ? `${title}: ${status}` : t('lockedLabel', { title, status })}
+      aria-label={t(earnedAt ? 'earnedLabel' : 'lockedLabel', { title, status })}
       style={styles.tile}
     >
       <TrophyMedal trophy={trophy} />

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestUser, renderWithProviders } from '../../../../test';
+import { MARCOS } from '../../../../test/fixtures/matches';
 import { createTestTrophies } from '../../../../test/fixtures/results';
 import { TrophiesScreen } from './TrophiesScreen';
 
@@ -17,14 +18,18 @@ function renderScreen({ prizes = [LOCKED_PRIZE], params } = {}) {
   return renderWithProviders(<TrophiesScreen />, {
     params,
     user: createTestUser({ points: 10 }),
-    responses: { listPlayerTrophies: createTestTrophies(), listPrizes: { items: prizes } },
+    responses: {
+      getPlayer: MARCOS,
+      listPlayerTrophies: createTestTrophies(),
+      listPrizes: { items: prizes },
+    },
   });
 }
 
 test('shows when a trophy was earned', async () => {
   await renderScreen();
 
-  expect(await screen.findByLabelText(/^First match: Earned 7 Jan/)).toBeVisible();
+  expect(await screen.findByLabelText('First match: Earned 7 Jan 2030')).toBeVisible();
 });
 
 test('shows the progress and threshold of a locked trophy', async () => {
@@ -55,8 +60,14 @@ test('says when no prizes are on offer', async () => {
 });
 
 test("shows no prizes with another player's trophies", async () => {
-  await renderScreen({ params: { playerId: 'user-marcos' } });
+  await renderScreen({ params: { playerId: MARCOS.id } });
 
   await screen.findByText('First match');
   expect(screen.queryByText('Prizes')).toBeNull();
+});
+
+test("names another player's trophies in the title", async () => {
+  await renderScreen({ params: { playerId: MARCOS.id } });
+
+  expect(await screen.findByText("Marcos's trophies")).toBeVisible();
 });
