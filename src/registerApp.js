@@ -3,7 +3,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { App } from './App';
 import { registerNotificationHandlers } from './features/notifications';
-import { featureLocales, featureReducers } from './features/registry';
+import { backgroundTasks, featureLocales, featureReducers } from './features/registry';
 import { initializeI18n } from './i18n';
 import { syncLanguageWithStore } from './i18n/syncLanguageWithStore';
 import { createStore } from './store/createStore';
@@ -12,7 +12,11 @@ import { createStore } from './store/createStore';
 export function registerApp(services, { Wrapper = Fragment } = {}) {
   services.crashReporter.start();
   initializeI18n(featureLocales);
-  const { store, persistor, rehydration } = createStore({ services, featureReducers });
+  const { store, persistor, rehydration } = createStore({
+    services,
+    featureReducers,
+    backgroundTasks,
+  });
   syncLanguageWithStore(store);
   registerNotificationHandlers({ services, store, persistor, rehydration });
 

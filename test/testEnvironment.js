@@ -1,7 +1,7 @@
 import axios from 'axios';
 import i18next from 'i18next';
 import { api } from '../src/api';
-import { featureLocales, featureReducers } from '../src/features/registry';
+import { backgroundTasks, featureLocales, featureReducers } from '../src/features/registry';
 import { initializeI18n } from '../src/i18n';
 import { syncLanguageWithStore } from '../src/i18n/syncLanguageWithStore';
 import { createStore } from '../src/store/createStore';
@@ -46,6 +46,7 @@ export async function createTestEnvironment({
   const { store, persistor, rehydration } = createStore({
     services,
     featureReducers,
+    backgroundTasks,
     preloadedState: {
       session: { token: user && 'test-token', user },
       connectivity: { isNetworkConnected: true, isServerReachable: !isOffline },

@@ -56,6 +56,9 @@ export const featureScreens = manifests.flatMap(({ screens = [] }) => screens);
 
 export const featureReducers = Object.assign({}, ...manifests.map(({ reducers }) => reducers));
 
+/** Thunk creators that each background fetch runs, also with no React tree. */
+export const backgroundTasks = manifests.flatMap((manifest) => manifest.backgroundTasks ?? []);
+
 export const socketEventTags = manifests.flatMap((manifest) =>
   Object.entries(manifest.socketEventTags ?? {}),
 );

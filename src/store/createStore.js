@@ -44,7 +44,7 @@ function createRootReducer(featureReducers) {
 }
 
 /** The returned `rehydration` promise resolves when the stored state is loaded. */
-export function createStore({ services, featureReducers, preloadedState }) {
+export function createStore({ services, featureReducers, backgroundTasks, preloadedState }) {
   const listenerMiddleware = createListenerMiddleware();
   listenerMiddleware.startListening({
     actionCreator: endSession,
@@ -56,7 +56,7 @@ export function createStore({ services, featureReducers, preloadedState }) {
     preloadedState,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { services } },
+        thunk: { extraArgument: { services, backgroundTasks } },
         // Both development checks traverse the whole API cache on every action.
         immutableCheck: false,
         serializableCheck: false,

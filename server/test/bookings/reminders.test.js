@@ -83,3 +83,13 @@ test('sends no reminder for a booking made within the last hour', async () => {
 
   assert.deepEqual(listReminderEvents(member), []);
 });
+
+test('stops alerting with a sent reminder once the club cancels the booking', async () => {
+  const { member, admin, booking } = await createTestClubWithBooking(server);
+  await runJobsAt('09:00');
+
+  await requestCancellation(server, { booking, user: admin, reason: 'Rain' }).expect(200);
+
+  const { body } = await server.requestAs(member).get('/notifications').expect(200);
+  assert.equal(body.items.find(({ id }) => id === booking.id).shouldAlert, false);
+});

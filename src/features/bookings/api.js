@@ -1,6 +1,6 @@
 import { api, definePagedEndpoint } from '../../api';
 
-export const { useListBookingsInfiniteQuery } = api.injectEndpoints({
+export const bookingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listBookings: definePagedEndpoint(build, {
       query: ({ tab }) => ({ url: '/bookings', params: { tab } }),
@@ -8,3 +8,5 @@ export const { useListBookingsInfiniteQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useListBookingsInfiniteQuery } = bookingsApi;

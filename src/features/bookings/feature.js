@@ -1,6 +1,7 @@
 import { BookingReminderSync } from './components/BookingReminderSync';
 import en from './locales/en.json';
 import es from './locales/es.json';
+import { refreshReminders } from './reminderThunks';
 import { CourtDayScreen } from './screens/CourtDayScreen';
 import { MyBookingsScreen } from './screens/MyBookingsScreen';
 
@@ -15,5 +16,6 @@ export const bookingsFeature = {
     'booking:reminder': ['Bookings'],
     'slot:update': ['Courts'],
   },
+  backgroundTasks: [refreshReminders],
   SignedInEffects: BookingReminderSync,
 };

@@ -2,6 +2,7 @@ import { NotificationEffects } from './components/NotificationEffects';
 import en from './locales/en.json';
 import es from './locales/es.json';
 import { notificationsSlice } from './notificationsSlice';
+import { displayMissedNotifications } from './notificationThunks';
 import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
 import { NotificationsScreen } from './screens/NotificationsScreen';
 
@@ -17,5 +18,6 @@ export const notificationsFeature = {
   locales: { en, es },
   reducers: { notifications: notificationsSlice.reducer },
   socketEventTags: { notification: ['Notifications'], 'notifications:update': ['Notifications'] },
+  backgroundTasks: [displayMissedNotifications],
   SignedInEffects: NotificationEffects,
 };

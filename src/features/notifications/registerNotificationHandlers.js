@@ -1,6 +1,7 @@
 import { addListener } from '@reduxjs/toolkit';
+import { runBackgroundTasks } from '../../store/runBackgroundTasks';
 import { endSession } from '../../store/sessionSlice';
-import { displayMissedNotifications, handleNotificationPress } from './notificationThunks';
+import { handleNotificationPress } from './notificationThunks';
 
 /** Registers the handlers that also run with no React tree. Each waits for the stored session. */
 export function registerNotificationHandlers({ services, store, persistor, rehydration }) {
@@ -11,16 +12,16 @@ export function registerNotificationHandlers({ services, store, persistor, rehyd
     await store.dispatch(handleNotificationPress(press));
   }
 
-  async function fetchInbox() {
+  async function runHeadlessTask() {
     await rehydration;
-    await store.dispatch(displayMissedNotifications());
+    await store.dispatch(runBackgroundTasks());
     // The system may end the process as soon as the task resolves.
     await persistor.flush();
   }
 
   localNotifications.onPress(handlePress);
   localNotifications.onBackgroundPress(handlePress);
-  backgroundFetch.registerHeadlessTask(fetchInbox);
+  backgroundFetch.registerHeadlessTask(runHeadlessTask);
   store.dispatch(
     addListener({ actionCreator: endSession, effect: () => localNotifications.cancelAll() }),
   );

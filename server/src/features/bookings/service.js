@@ -4,6 +4,7 @@ import { createProblem } from '../../problems/index.js';
 import { publishEvent } from '../../realtime/publishEvent.js';
 import { getClubRoom } from '../../realtime/rooms.js';
 import { assertCourtAdmin } from '../courts/service.js';
+import { markSubjectNotificationsRead } from '../notifications/service.js';
 import { canMemberCancel, MAX_FUTURE_BOOKINGS, toBooking } from './bookingRules.js';
 import { notifyBookingHolder } from './notifications.js';
 import {
@@ -102,9 +103,13 @@ export async function cancelBookings(context, { bookingIds, actorId, cancellatio
   const cancelledIds = await markBookingsCancelled(db, { bookingIds, cancellationReason });
   const bookings = await listBookingsByIds(db, { bookingIds: cancelledIds });
   publishBookingUpdates(context, bookings);
-  if (!cancellationReason) return;
-  for (const booking of bookings.filter(({ userId }) => userId !== actorId)) {
-    await notifyBookingHolder(context, { booking, type: 'bookingCancelledByClub' });
+  for (const booking of bookings) {
+    // An unread reminder would still be displayed by the app's next background fetch.
+    const subject = { userIds: [booking.userId], data: { bookingId: booking.id } };
+    await markSubjectNotificationsRead(context, subject);
+    if (cancellationReason && booking.userId !== actorId) {
+      await notifyBookingHolder(context, { booking, type: 'bookingCancelledByClub' });
+    }
   }
 }
 

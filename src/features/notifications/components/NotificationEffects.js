@@ -3,11 +3,8 @@ import { useDispatch } from 'react-redux';
 import { useUpdatePushTokenMutation } from '../../../api';
 import { useSocket } from '../../../hooks';
 import { useServices } from '../../../services';
-import {
-  displayMissedNotifications,
-  displayNotification,
-  handleNotificationPress,
-} from '../notificationThunks';
+import { runBackgroundTasks } from '../../../store/runBackgroundTasks';
+import { displayNotification, handleNotificationPress } from '../notificationThunks';
 
 export function NotificationEffects() {
   const { backgroundFetch, localNotifications, pushGateway } = useServices();
@@ -33,7 +30,7 @@ export function NotificationEffects() {
   }, [pushGateway, socket, updatePushToken]);
 
   useEffect(() => {
-    backgroundFetch.start(() => dispatch(displayMissedNotifications()));
+    backgroundFetch.start(() => dispatch(runBackgroundTasks()));
   }, [backgroundFetch, dispatch]);
 
   useEffect(() => {
