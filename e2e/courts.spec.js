@@ -24,8 +24,8 @@ test('an admin adds a court', async ({ scenario }) => {
   await page.getByLabel('Closes').selectOption('24:00');
   await pressButton(page, 'Save court');
 
-  await expect(page.getByRole('button', { name: /^Centre court.*60 min/ })).toContainText(
-    'Grass · 08:00–24:00',
+  await expect(page.getByRole('button', { name: /^Centre court · Grass/ })).toContainText(
+    '08:00–24:00 · 60 min',
   );
 });
 

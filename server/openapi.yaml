@@ -3985,7 +3985,7 @@ components:
                 $ref: '#/components/schemas/OpeningTime'
         affectedBookingCount:
           type: integer
-          description: Future bookings that these settings leave outside the slot grid.
+          description: Future bookings whose slot this change removes.
     ClosureInput:
       type: object
       required:

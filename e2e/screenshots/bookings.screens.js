@@ -2,6 +2,8 @@ import { selectSlot, selectTomorrow } from '../support/bookingActions';
 import { getTomorrowAt } from '../support/bookingData';
 import { defineScreens } from '../support/defineScreens';
 
+const HOUR_MS = 3_600_000;
+
 function buildClubPath(screenPath) {
   return async ({ api }) => `/clubs/${(await api.get('/clubs')).items[0].id}/${screenPath}`;
 }
@@ -77,7 +79,21 @@ defineScreens([
     },
   },
   { name: 'bookings-upcoming', path: '/bookings', states: [...QUERY_STATES, 'empty'] },
-  { name: 'bookings-past', path: '/bookings?tab=past' },
+  { name: 'bookings-past', path: '/bookings?tab=past', states: ['empty'] },
+  {
+    name: 'bookings-in-progress',
+    path: '/bookings?tab=past',
+    async prepare({ page, api, t }) {
+      const [booking] = (await api.get('/bookings')).items;
+      const startMs = Date.now() - (Date.now() % HOUR_MS);
+      const period = { start: new Date(startMs), end: new Date(startMs + HOUR_MS) };
+      const items = [{ ...booking, ...period, canCancel: false }];
+      await page.route('**/bookings?tab=upcoming*', (route) =>
+        route.fulfill({ json: { items, nextCursor: null } }),
+      );
+      await page.getByRole('tab', { name: t('bookings:list.tabs.upcoming') }).click();
+    },
+  },
   {
     name: 'bookings-cancel',
     path: '/bookings',
@@ -114,6 +130,14 @@ defineScreens([
     },
   },
   { name: 'courts-book-for-member', ...OVERVIEW, prepare: buildCellOpener(/^Court 1, 08:00/) },
+  {
+    name: 'courts-book-for-member-confirmation',
+    ...OVERVIEW,
+    async prepare({ page }) {
+      await buildCellOpener(/^Court 1, 08:00/)({ page });
+      await pressButton(page.getByRole('dialog'), /0314/);
+    },
+  },
   { name: 'courts-member-booking', ...OVERVIEW, prepare: buildCellOpener(/^Court 2, 10:00/) },
   { name: 'courts-closure', ...OVERVIEW, prepare: buildCellOpener(/Junior lessons/) },
 ]);

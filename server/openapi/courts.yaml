@@ -216,7 +216,7 @@ components:
               end: { $ref: '#/components/schemas/OpeningTime' }
         affectedBookingCount:
           type: integer
-          description: Future bookings that these settings leave outside the slot grid.
+          description: Future bookings whose slot this change removes.
 
     ClosureInput:
       type: object

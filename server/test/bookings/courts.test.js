@@ -189,3 +189,14 @@ for (const [settings, expectedCount] of [
     assert.equal(preview.affectedBookingCount, expectedCount);
   });
 }
+
+for (const settings of [{ slotMinutes: 90 }, { active: false }]) {
+  test(`counts no affected booking when ${JSON.stringify(settings)} is already saved`, async () => {
+    const { club, court, admin } = await createTestClubWithBooking(server);
+    await patchCourt(admin, court, settings).expect(200);
+
+    const preview = await fetchPreview(club, { courtId: court.id, ...settings });
+
+    assert.equal(preview.affectedBookingCount, 0);
+  });
+}

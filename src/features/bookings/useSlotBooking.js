@@ -6,6 +6,13 @@ import { useSubmit } from '../../hooks';
 import { useRequestNotificationPermission } from '../notifications';
 
 const REFUSAL_CODES_WITH_SHEET = ['SLOT_TAKEN', 'BOOKING_LIMIT_REACHED'];
+const UNAVAILABLE_SLOT_CODES = [
+  'SLOT_TAKEN',
+  'SLOT_STARTED',
+  'INVALID_SLOT',
+  'COURT_CLOSED',
+  'COURT_DISABLED',
+];
 
 /** Holds the selected free slot and books it. `refusal` is a problem that has its own sheet. */
 export function useSlotBooking({ onBooked }) {
@@ -31,14 +38,14 @@ export function useSlotBooking({ onBooked }) {
   }
 
   function handleError(error) {
-    if (!REFUSAL_CODES_WITH_SHEET.includes(error.code)) {
-      return false;
-    }
-    setRefusal(error);
-    if (error.code === 'SLOT_TAKEN') {
+    if (UNAVAILABLE_SLOT_CODES.includes(error.code)) {
       setSelectedSlot(null);
     }
-    return true;
+    const hasSheet = REFUSAL_CODES_WITH_SHEET.includes(error.code);
+    if (hasSheet) {
+      setRefusal(error);
+    }
+    return hasSheet;
   }
 
   const { submit, isPending } = useSubmit(bookSelectedSlot, { onError: handleError });

@@ -15,9 +15,19 @@ const FIRST_COURT_SETTINGS = {
   slotMinutes: 60,
 };
 
-export const courtSchema = yup.object({
-  name: createTextSchema({ maxLength: COURT_NAME_MAX_LENGTH, isRequired: true }),
-});
+/** `court` is the one being edited, if any, and `courts` are all of the club's. */
+export function createCourtSchema(court, courts) {
+  const otherNames = courts
+    .filter(({ id }) => id !== court?.id)
+    .map(({ name }) => name.toLowerCase());
+  return yup.object({
+    name: createTextSchema({ maxLength: COURT_NAME_MAX_LENGTH, isRequired: true }).test(
+      'unique',
+      'courts:form.nameTaken',
+      (name) => !otherNames.includes(name.toLowerCase()),
+    ),
+  });
+}
 
 /** Returns the values of `court`. A new court gets the next number and the last court's settings. */
 export function getCourtFormValues(court, courts) {

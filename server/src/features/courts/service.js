@@ -68,15 +68,26 @@ export function updateCourt(context, { courtId, userId, fields }) {
   });
 }
 
-export async function previewCourt(context, { clubId, userId, courtId, settings }) {
-  const { timeZone } = await assertClubAdmin(context, { clubId, userId });
+/** Counts the future bookings that lose their slot when `court` changes to `settings`. */
+async function countAffectedBookings(context, { court, settings, timeZone }) {
   const bookings = await listFutureBookingPeriods(context.db, {
-    clubId,
-    courtIds: courtId ? [courtId] : [],
+    clubId: court.clubId,
+    courtIds: [court.id],
     now: context.clock.now(),
   });
-  const affectedBookings = bookings.filter(
-    (booking) => !settings.active || !isOnSlotGrid(settings, booking, timeZone),
-  );
-  return { slots: listSlotTimes(settings), affectedBookingCount: affectedBookings.length };
+  if (court.active && !settings.active) return bookings.length;
+  return bookings.filter(
+    (booking) =>
+      isOnSlotGrid(court, booking, timeZone) && !isOnSlotGrid(settings, booking, timeZone),
+  ).length;
+}
+
+export async function previewCourt(context, { clubId, userId, courtId, settings }) {
+  const { timeZone } = await assertClubAdmin(context, { clubId, userId });
+  const courts = await listClubCourts(context.db, { clubId });
+  const court = courts.find(({ id }) => id === courtId);
+  const affectedBookingCount = court
+    ? await countAffectedBookings(context, { court, settings, timeZone })
+    : 0;
+  return { slots: listSlotTimes(settings), affectedBookingCount };
 }

@@ -5,6 +5,7 @@ import { createStyles } from '../../../theme';
 import {
   formatDate,
   formatRelativeTime,
+  formatTime,
   formatTimeRange,
   formatZoneLabel,
   joinDetails,
@@ -26,6 +27,7 @@ export function BookingCard({ booking, onOpenMatch, onCancelled }) {
   const { confirmCancellation, isPending } = useCancelBooking(booking, { onCancelled });
   const { start, end, timeZone } = booking;
   const hasStarted = Date.parse(start) <= Date.now();
+  const hasMatchAction = Boolean(booking.matchId) || !hasStarted;
 
   return (
     <Card hasPadding={false}>
@@ -50,7 +52,9 @@ export function BookingCard({ booking, onOpenMatch, onCancelled }) {
         <Row style={styles.terms}>
           <Icon name="clock-outline" size={16} color="textMuted" />
           <Text variant="caption" color="textMuted" isFlexible>
-            {formatCancellationTerms(booking)}
+            {hasStarted
+              ? t('card.endsAt', { time: formatTime(end, { timeZone }) })
+              : formatCancellationTerms(booking)}
           </Text>
           {booking.canCancel && (
             <Button
@@ -63,13 +67,16 @@ export function BookingCard({ booking, onOpenMatch, onCancelled }) {
             />
           )}
         </Row>
-        <Button
-          variant={booking.matchId ? 'secondary' : 'primary'}
-          size="medium"
-          icon="tennis"
-          label={t(getMatchLabelKey(booking), { name: booking.opponentName })}
-          onPress={() => onOpenMatch(booking)}
-        />
+        {hasMatchAction && (
+          <Button
+            variant={booking.matchId ? 'secondary' : 'primary'}
+            size="medium"
+            icon="tennis"
+            label={t(getMatchLabelKey(booking), { name: booking.opponentName })}
+            onPress={() => onOpenMatch(booking)}
+            style={styles.matchButton}
+          />
+        )}
       </Column>
     </Card>
   );
@@ -77,7 +84,8 @@ export function BookingCard({ booking, onOpenMatch, onCancelled }) {
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   cover: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  body: { padding: spacing.card, paddingTop: spacing.xs },
+  body: { paddingHorizontal: spacing.card, paddingVertical: spacing.xs },
   terms: { minHeight: sizes.touchTarget },
+  matchButton: { marginBottom: spacing.card - spacing.xs },
   cancelButton: { marginRight: -spacing.card },
 }));

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, ChipRow, Column, IconTile, Row, Tag, Text } from '../../../components';
 import { createMoment, joinDetails } from '../../../utils';
 import { formatCancellationTerms, formatCourt, formatSlotPeriod } from '../bookingText';
 import { listFreeSlotsAt } from '../slotTiles';
 import { CourtChip } from './CourtChip';
+
+// Below this width the icon would wrap the summary onto four lines.
+const MIN_WIDTH_WITH_ICON = 360;
 
 /** Summarizes the selected `slot`. `canChangeCourt` offers the other courts free at its time. */
 export function BookingConfirmation({
@@ -16,6 +20,7 @@ export function BookingConfirmation({
   onConfirm,
 }) {
   const { t } = useTranslation('bookings');
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const { timeZone, myBookings, maxFutureBookings, cancellationCutoffMinutes } = daySlots;
   const sameTimeSlots = listFreeSlotsAt(daySlots.courts, slot.start);
   const cancelUntil = createMoment(slot.start).subtract(cancellationCutoffMinutes, 'minutes');
@@ -37,7 +42,7 @@ export function BookingConfirmation({
         </ChipRow>
       )}
       <Row gap="md" accessible aria-live="polite">
-        <IconTile icon="calendar-check" />
+        {windowWidth / fontScale >= MIN_WIDTH_WITH_ICON && <IconTile icon="calendar-check" />}
         <Column gap="none" isFlexible>
           <Row gap="xs" justify="space-between" isWrapping>
             <Text variant="rowTitle">{formatSlotPeriod({ ...slot, timeZone })}</Text>

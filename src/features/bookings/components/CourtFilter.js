@@ -1,21 +1,28 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Chip, ChipRow } from '../../../components';
 import { CourtChip } from './CourtChip';
 
+const NEXT_CHIP_VISIBLE_WIDTH = 48;
+
 /** `value` is a court id, or undefined for "Any court". */
 export function CourtFilter({ courts, value, onChange }) {
   const { t } = useTranslation('bookings');
+  const { width: windowWidth } = useWindowDimensions();
   const rowRef = useRef(null);
 
   // The screen can open on a court whose chip is beyond the right edge.
   function scrollToChip({ nativeEvent: { layout } }) {
-    rowRef.current.scrollTo({ x: Math.max(0, layout.x - 2 * layout.width), animated: false });
+    const overflowWidth = layout.x + layout.width + NEXT_CHIP_VISIBLE_WIDTH - windowWidth;
+    if (overflowWidth > 0) {
+      rowRef.current.scrollTo({ x: overflowWidth, animated: false });
+    }
   }
 
   return (
-    <ChipRow ref={rowRef} role="radiogroup">
+    <ChipRow ref={rowRef} role="radiogroup" aria-label={t('courts.title')}>
       {courts.length > 1 && (
         <Chip
           role="radio"

@@ -7,6 +7,10 @@ import { joinDetails } from '../../../utils';
 export function CourtRow({ court, ...rowProps }) {
   const styles = useStyles();
   const { t } = useTranslation('bookings');
+  const openingHours = joinDetails(
+    `${court.openFrom}–${court.openTo}`,
+    t('courts.slotLength', { minutes: court.slotMinutes }),
+  );
   return (
     <ListRow
       leading={
@@ -15,12 +19,8 @@ export function CourtRow({ court, ...rowProps }) {
           style={[styles.thumbnail, !court.active && styles.disabled]}
         />
       }
-      title={court.name}
-      subtitle={joinDetails(
-        t(`common:surface.${court.surface}`),
-        `${court.openFrom}–${court.openTo}`,
-        t('courts.slotLength', { minutes: court.slotMinutes }),
-      )}
+      title={joinDetails(court.name, t(`common:surface.${court.surface}`))}
+      subtitle={court.active ? openingHours : t('courts.disabled')}
       {...rowProps}
     />
   );

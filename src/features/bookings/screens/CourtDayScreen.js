@@ -51,6 +51,13 @@ export function CourtDayScreen({ route }) {
     setCourtId(nextCourtId);
   }
 
+  function handleAlternativeSelect(slot) {
+    if (court) {
+      setCourtId(slot.courtId);
+    }
+    selectSlot(slot);
+  }
+
   return (
     <Screen
       title={club?.name ?? t('day.title')}
@@ -66,7 +73,7 @@ export function CourtDayScreen({ route }) {
       subheader={
         <>
           <ClubDateStrip
-            today={today}
+            firstDay={today}
             lastBookableDay={lastBookableDay}
             value={day}
             onChange={handleDayChange}
@@ -111,7 +118,7 @@ export function CourtDayScreen({ route }) {
         <SlotTakenSheet
           alternatives={refusal.alternatives}
           timeZone={timeZone}
-          onSelectSlot={selectSlot}
+          onSelectSlot={handleAlternativeSelect}
           onClose={dismissRefusal}
         />
       )}

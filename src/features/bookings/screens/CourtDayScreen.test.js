@@ -131,6 +131,36 @@ test('selects an alternative offered with SLOT_TAKEN', async () => {
   expect(await screen.findByText(/11:00–12:00/)).toBeOnTheScreen();
 });
 
+test("shows the alternative's court when another court was selected", async () => {
+  const slots = [createTestSlot(10)];
+  const courts = [
+    createTestCourt({ slots }),
+    createTestCourt({ id: 'court-2', name: 'Court 2', slots }),
+  ];
+  const alternative = { ...slots[0], courtId: 'court-2', courtName: 'Court 2', surface: 'clay' };
+  await renderScreen({
+    getDaySlots: createTestDaySlots({ courts }),
+    createBooking: createProblemResponse(409, 'SLOT_TAKEN', { alternatives: [alternative] }),
+  });
+  await userEvent.press(await screen.findByRole('radio', { name: 'Court 1' }));
+  await bookTenOClockSlot();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Court 2, 10:00, Free' }));
+
+  expect(await screen.findByRole('radio', { name: 'Court 2' })).toBeChecked();
+});
+
+test('clears the selection after COURT_CLOSED', async () => {
+  await renderScreen({
+    createBooking: createProblemResponse(409, 'COURT_CLOSED', { label: 'Rain' }),
+  });
+
+  await bookTenOClockSlot();
+
+  await screen.findByText('The court is closed at that time: Rain.');
+  expect(screen.queryByRole('button', { name: 'Confirm booking' })).not.toBeOnTheScreen();
+});
+
 test('lists the held bookings after BOOKING_LIMIT_REACHED', async () => {
   const bookings = [createTestBooking({ hour: 17 }), createTestBooking({ hour: 19 })];
   await renderScreen({

@@ -52,6 +52,14 @@ test('offers no cancellation after the deadline', async () => {
   expect(screen.queryByRole('button', { name: 'Cancel booking' })).not.toBeOnTheScreen();
 });
 
+test('offers no opponent search for a booking that has started', async () => {
+  await renderScreen({ start: new Date().toISOString(), canCancel: false });
+
+  await screen.findByText('The court is yours until 11:00');
+
+  expect(screen.queryByRole('button', { name: 'Find an opponent' })).not.toBeOnTheScreen();
+});
+
 test('opens the match of a booking', async () => {
   const { getCurrentRoute } = await renderScreen(MATCH_FIELDS);
 

@@ -1,26 +1,49 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteClosureMutation } from '../../../api';
-import { Button, ListGroup, ListRow, Sheet, showSuccessToast } from '../../../components';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  Sheet,
+  showSuccessToast,
+  useConfirmation,
+} from '../../../components';
 import { useSubmit } from '../../../hooks';
 import { formatDate } from '../../../utils';
 import { formatClosureCourts, formatClosurePeriod, formatClosureRepetition } from '../closureText';
 
-function ReopenButton({ closureId, periodId, onReopened, ...buttonProps }) {
+/** Reopens the closure's period `periodId`, or with none every period that has not ended. */
+function useReopening({ closureId, periodId, onReopened }) {
   const { t } = useTranslation('courts');
   const [deleteClosure] = useDeleteClosureMutation();
-  const { submit, isPending } = useSubmit(async () => {
+  return useSubmit(async () => {
     await deleteClosure({ id: closureId, periodId }).unwrap();
     showSuccessToast(t('closures.reopened'));
     onReopened();
   });
-  return <Button isPending={isPending} onPress={submit} {...buttonProps} />;
 }
 
 export function ClosureSheet({ closure, courts, timeZone, onClose }) {
   const { t } = useTranslation('courts');
   const hasEnded = Date.parse(closure.end) <= Date.now();
   const date = formatDate(closure.start, { timeZone, isInline: true });
+  const requestConfirmation = useConfirmation();
+  const reopenOptions = { closureId: closure.id, onReopened: onClose };
+  const periodReopening = useReopening({ ...reopenOptions, periodId: closure.periodId });
+  const seriesReopening = useReopening(reopenOptions);
+
+  async function confirmSeriesReopening() {
+    const isConfirmed = await requestConfirmation({
+      title: t('closures.reopenAllTitle'),
+      message: t('closures.reopenAllMessage', { label: closure.label }),
+      confirmLabel: t('closures.reopenAll'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await seriesReopening.submit();
+    }
+  }
 
   return (
     <Sheet isOpen title={closure.label} onClose={onClose}>
@@ -39,19 +62,18 @@ export function ClosureSheet({ closure, courts, timeZone, onClose }) {
         />
       </ListGroup>
       {!hasEnded && (
-        <ReopenButton
+        <Button
           label={closure.repeatUntil ? t('closures.reopenOnce', { date }) : t('closures.reopen')}
-          closureId={closure.id}
-          periodId={closure.periodId}
-          onReopened={onClose}
+          isPending={periodReopening.isPending}
+          onPress={periodReopening.submit}
         />
       )}
       {closure.repeatUntil && (
-        <ReopenButton
+        <Button
           variant="secondary"
           label={t('closures.reopenAll')}
-          closureId={closure.id}
-          onReopened={onClose}
+          isPending={seriesReopening.isPending}
+          onPress={confirmSeriesReopening}
         />
       )}
     </Sheet>

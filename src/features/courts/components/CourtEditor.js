@@ -1,14 +1,17 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, useCreateCourtMutation, useUpdateCourtMutation } from '../../../api';
+import {
+  getErrorMessage,
+  useCreateCourtMutation,
+  usePreviewCourtQuery,
+  useUpdateCourtMutation,
+} from '../../../api';
 import {
   Button,
-  ChipRow,
   Column,
-  FormField,
   ListGroup,
   PickerField,
   Row,
@@ -20,10 +23,15 @@ import {
   useDiscardGuard,
 } from '../../../components';
 import { useSubmit } from '../../../hooks';
-import { COURT_SURFACES } from '../../../utils';
-import { CourtChip } from '../../bookings';
-import { COURT_NAME_MAX_LENGTH, courtSchema, getCourtFormValues, SLOT_LENGTHS } from '../courtForm';
+import {
+  COURT_NAME_MAX_LENGTH,
+  createCourtSchema,
+  getCourtFormValues,
+  SLOT_LENGTHS,
+} from '../courtForm';
+import { AffectedBookingsBanner } from './AffectedBookingsBanner';
 import { SlotPreview } from './SlotPreview';
+import { SurfaceField } from './SurfaceField';
 
 export function CourtEditor({ title, clubId, court, courts }) {
   const { t } = useTranslation('courts');
@@ -32,10 +40,18 @@ export function CourtEditor({ title, clubId, court, courts }) {
   const [updateCourt] = useUpdateCourtMutation();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: getCourtFormValues(court, courts),
-    resolver: yupResolver(courtSchema),
+    resolver: yupResolver(createCourtSchema(court, courts)),
   });
-  const { field: surfaceField } = useController({ control, name: 'surface' });
   const { field: activeField } = useController({ control, name: 'active' });
+  const { openFrom, openTo, slotMinutes, active } = useWatch({ control });
+  const previewQuery = usePreviewCourtQuery({
+    id: clubId,
+    courtId: court?.id,
+    openFrom,
+    openTo,
+    slotMinutes,
+    active,
+  });
   const allowLeave = useDiscardGuard(formState.isDirty);
 
   async function saveCourt(body) {
@@ -60,7 +76,10 @@ export function CourtEditor({ title, clubId, court, courts }) {
     <Screen
       title={title}
       footer={
-        <Button label={t('form.save')} isPending={isPending} onPress={handleSubmit(submit)} />
+        <>
+          <AffectedBookingsBanner count={previewQuery.currentData?.affectedBookingCount} />
+          <Button label={t('form.save')} isPending={isPending} onPress={handleSubmit(submit)} />
+        </>
       }
     >
       <TextField
@@ -70,19 +89,7 @@ export function CourtEditor({ title, clubId, court, courts }) {
         maxLength={COURT_NAME_MAX_LENGTH}
         returnKeyType="done"
       />
-      <FormField label={t('form.surface')}>
-        <ChipRow role="radiogroup">
-          {COURT_SURFACES.map((surface) => (
-            <CourtChip
-              key={surface}
-              name={t(`common:surface.${surface}`)}
-              surface={surface}
-              isSelected={surface === surfaceField.value}
-              onPress={() => surfaceField.onChange(surface)}
-            />
-          ))}
-        </ChipRow>
-      </FormField>
+      <SurfaceField control={control} name="surface" label={t('form.surface')} />
       <Row align="flex-start">
         <Column isFlexible>
           <TimeOfDayField
@@ -121,7 +128,7 @@ export function CourtEditor({ title, clubId, court, courts }) {
           />
         </ListGroup>
       )}
-      <SlotPreview control={control} clubId={clubId} courtId={court?.id} />
+      <SlotPreview previewQuery={previewQuery} openTo={openTo} isCourtActive={active} />
     </Screen>
   );
 }

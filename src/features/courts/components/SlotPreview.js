@@ -1,7 +1,5 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { usePreviewCourtQuery } from '../../../api';
 import { Banner, Card, QueryState, Row, Skeleton, Tag, Text } from '../../../components';
 
 function SlotTimesCard({ slots, openTo, isCourtActive }) {
@@ -24,37 +22,17 @@ function SlotTimesCard({ slots, openTo, isCourtActive }) {
   );
 }
 
-/** Shows the slots that the court form's values give, and the bookings that they affect. */
-export function SlotPreview({ control, clubId, courtId }) {
+export function SlotPreview({ previewQuery, ...cardProps }) {
   const { t } = useTranslation('courts');
-  const { openFrom, openTo, slotMinutes, active } = useWatch({ control });
-  const previewQuery = usePreviewCourtQuery({
-    id: clubId,
-    courtId,
-    openFrom,
-    openTo,
-    slotMinutes,
-    active,
-  });
-
   return (
-    <QueryState isSection query={previewQuery} skeleton={<Skeleton shape="cards" count={1} />}>
-      {({ slots, affectedBookingCount }) => (
-        <>
-          {affectedBookingCount > 0 && (
-            <Banner
-              tone="warning"
-              title={t('preview.affectedTitle', { count: affectedBookingCount })}
-              message={t('preview.affectedMessage', { count: affectedBookingCount })}
-            />
-          )}
-          {slots.length > 0 ? (
-            <SlotTimesCard slots={slots} openTo={openTo} isCourtActive={active} />
-          ) : (
-            <Banner tone="error" message={t('preview.noSlots')} />
-          )}
-        </>
-      )}
+    <QueryState
+      isSection
+      query={previewQuery}
+      skeleton={<Skeleton shape="cards" count={1} />}
+      isEmpty={({ slots }) => slots.length === 0}
+      empty={<Banner tone="error" message={t('preview.noSlots')} />}
+    >
+      {({ slots }) => <SlotTimesCard slots={slots} {...cardProps} />}
     </QueryState>
   );
 }

@@ -34,7 +34,7 @@ function CourtHeading({ court, width }) {
       <Text variant="small" color="textMuted" numberOfLines={1}>
         {court.active
           ? t('overview.occupancy', { percent: court.occupancyPercent })
-          : t('list.disabled')}
+          : t('bookings:courts.disabled')}
       </Text>
     </View>
   );

@@ -4,19 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { useGetBookingsOverviewQuery } from '../../../api';
 import { Column, IconButton, QueryState, Screen, Skeleton } from '../../../components';
 import { createStyles } from '../../../theme';
-import { ClubDateStrip, useClubDay, useClubUpdates } from '../../bookings';
+import { useClubDay, useClubUpdates } from '../../bookings';
 import { BookForMemberSheet } from '../components/BookForMemberSheet';
 import { ClosureSheet } from '../components/ClosureSheet';
 import { MemberBookingSheet } from '../components/MemberBookingSheet';
 import { NoCourtsState } from '../components/NoCourtsState';
 import { OccupancySummary } from '../components/OccupancySummary';
+import { OverviewDayPicker } from '../components/OverviewDayPicker';
 import { Timetable } from '../components/Timetable';
 
 export function BookingsOverviewScreen({ route, navigation }) {
   const styles = useStyles();
   const { t } = useTranslation('courts');
   const { clubId } = route.params;
-  const { today, day, selectDay } = useClubDay(clubId);
+  const { today, day, selectDay } = useClubDay(clubId, { allowsPastDays: true });
   const overviewQuery = useGetBookingsOverviewQuery({ id: clubId, day });
   const [openCell, setOpenCell] = useState(null);
   const { courts = [], lastBookableDay, timeZone } = overviewQuery.data ?? {};
@@ -37,7 +38,7 @@ export function BookingsOverviewScreen({ route, navigation }) {
         )
       }
       subheader={
-        <ClubDateStrip
+        <OverviewDayPicker
           today={today}
           lastBookableDay={lastBookableDay}
           value={day}

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import {
   createPage,
@@ -10,9 +10,10 @@ import {
   BOOKING_CLUB,
   createTestBooking,
   createTestOverview,
+  getClubDay,
   getTomorrowAt,
 } from '../../../../test/fixtures/bookings';
-import { pressButton } from '../../../../test/userActions';
+import { pressAndConfirm, pressButton } from '../../../../test/userActions';
 import { BookingsOverviewScreen } from './BookingsOverviewScreen';
 
 const FREE_CELL = 'Court 1, 09:00–10:00, Free';
@@ -99,17 +100,36 @@ test('requires a reason to cancel', async () => {
   expect(server.getRequests('cancelBooking')).toEqual([]);
 });
 
-test.each([
-  ['one week', /^Reopen .* only$/, { periodId: 'period-1' }],
-  ['every week', 'Reopen every week', {}],
-])('reopens %s of a weekly closure', async (_, buttonName, expectedQuery) => {
+test('reopens one week of a weekly closure', async () => {
   const { server } = await renderScreen();
   await pressButton(CLOSURE_CELL);
 
-  await pressButton(buttonName);
+  await pressButton(/^Reopen .* only$/);
 
   await screen.findByText('Open for booking again');
-  expect(server.getRequests('deleteClosure')[0].query).toEqual(expectedQuery);
+  expect(server.getRequests('deleteClosure')[0].query).toEqual({ periodId: 'period-1' });
+});
+
+test('reopens every week of a weekly closure after confirmation', async () => {
+  const { server } = await renderScreen();
+  await pressButton(CLOSURE_CELL);
+
+  await pressAndConfirm('Reopen every week');
+
+  await screen.findByText('Open for booking again');
+  expect(server.getRequests('deleteClosure')[0].query).toEqual({});
+});
+
+test('loads a past day chosen in the calendar', async () => {
+  const { server } = await renderScreen();
+  const pastDay = getClubDay(-10);
+  await pressButton('Go to a date');
+
+  fireEvent(await screen.findByTestId('date-time-picker'), 'change', new Date(`${pastDay}T12:00`));
+  await pressButton('Done');
+
+  await screen.findByLabelText(BOOKING_CELL);
+  expect(server.getRequests('getBookingsOverview').at(-1).query).toEqual({ day: pastDay });
 });
 
 test('offers to add a court when the club has none', async () => {

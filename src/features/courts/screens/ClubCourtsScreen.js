@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useListCourtsQuery } from '../../../api';
-import { IconButton, ListGroup, QueryState, Screen, Tag } from '../../../components';
+import { IconButton, ListGroup, QueryState, Screen } from '../../../components';
 import { CourtRow } from '../../bookings';
 import { ClosuresSection } from '../components/ClosuresSection';
 import { NoCourtsState } from '../components/NoCourtsState';
@@ -36,7 +36,6 @@ export function ClubCourtsScreen({ route, navigation }) {
                 <CourtRow
                   key={court.id}
                   court={court}
-                  trailing={!court.active && <Tag label={t('list.disabled')} />}
                   onPress={() => navigation.navigate('EditCourt', { clubId, courtId: court.id })}
                 />
               ))}

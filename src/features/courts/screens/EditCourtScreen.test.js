@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createPage, createProblemResponse, renderWithProviders } from '../../../../test';
 import { BOOKING_CLUB, createTestCourt } from '../../../../test/fixtures/bookings';
+import { fillField } from '../../../../test/userActions';
 import { EditCourtScreen } from './EditCourtScreen';
 
 const court = createTestCourt({ surface: 'hard', openTo: '12:00', slotMinutes: 90 });
@@ -82,6 +83,15 @@ test('requires a name', async () => {
 
   await screen.findByRole('alert');
   expect(server.getRequests('createCourt')).toEqual([]);
+});
+
+test('refuses the name of another court', async () => {
+  await renderScreen();
+  await fillField('Name', 'court 1 ');
+
+  await saveCourt();
+
+  expect(await screen.findByText('Another court already has this name.')).toBeOnTheScreen();
 });
 
 test('shows INVALID_OPENING_HOURS as a field error', async () => {
