@@ -43,8 +43,10 @@ const importZones = [
 
 module.exports = [
   { ignores: ['android/', 'build/', 'ios/', 'server/', 'vendor/', '**/*.d.ts'] },
-  ...reactNativeConfig,
+  // The code is plain JavaScript, which ESLint's own parser reads much faster than Babel's.
+  ...reactNativeConfig.filter(({ languageOptions }) => !languageOptions?.parser),
   {
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
     plugins: { import: importPlugin },
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
