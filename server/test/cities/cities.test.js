@@ -29,6 +29,7 @@ describe('resolveCity', () => {
     ['Marbella Málaga', 'UTC', 'Marbella, Spain'],
     ['28001 Madrid', 'Europe/Madrid', 'Madrid, Spain'],
     ['Valencia de Don Juan', 'Europe/Madrid', null],
+    ['Bilbao, País Vasco', 'UTC', 'Bilbao, Spain'],
     ['Getafe, France', 'Europe/Madrid', null],
     ['Getaf', 'Europe/Madrid', null],
     ['%', 'UTC', null],
@@ -56,6 +57,14 @@ describe('GET /cities', () => {
     const [firstCity] = await listSuggestions({ query: 'london' }, { locale: 'es' });
 
     assert.equal(firstCity, 'Londres, Reino Unido');
+  });
+
+  test("names Spain's regions in Spanish for a Spanish caller", async () => {
+    const agent = server.requestAs(await createTestAccount(server, { locale: 'es' }));
+
+    const { body } = await agent.get('/cities').query({ query: 'Bilbao' });
+
+    assert.equal(body.items[0].region, 'País Vasco');
   });
 
   test('still suggests a city whose qualifier is not recognized', async () => {

@@ -2,8 +2,20 @@ import { memoize } from '../../utils/memoize.js';
 import { normalizeSearchText } from '../../utils/text.js';
 
 const COUNTRY_ABBREVIATIONS = { US: 'usa eeuu ee uu', GB: 'uk', AE: 'uae' };
+// The city table names regions in English only.
+const SPANISH_REGION_NAMES = {
+  Andalusia: 'Andalucía',
+  Aragon: 'Aragón',
+  'Balearic Islands': 'Islas Baleares',
+  'Basque Country': 'País Vasco',
+  'Canary Islands': 'Islas Canarias',
+  'Castille and León': 'Castilla y León',
+  'Castille-La Mancha': 'Castilla-La Mancha',
+  Catalonia: 'Cataluña',
+  Navarre: 'Navarra',
+};
 const FILLER_WORDS = new Set(['comunidad', 'provincia', 'region', 'de', 'del', 'of', 'the', 'y']);
-// Comparing word stems lets "Andalucía" and "Cataluña" match "Andalusia" and "Catalonia".
+// Comparing word stems lets "Catalunya" and "Lombardia" match "Catalonia" and "Lombardy".
 const STEM_LENGTH = 4;
 
 function createCountryNameLookup(locale) {
@@ -15,6 +27,10 @@ const countryNameLookups = { en: createCountryNameLookup('en'), es: createCountr
 
 export function getCountryName(countryCode, locale) {
   return countryNameLookups[locale](countryCode);
+}
+
+export function getRegionName(region, locale) {
+  return locale === 'es' ? (SPANISH_REGION_NAMES[region] ?? region) : region;
 }
 
 export function splitWords(text) {
@@ -30,6 +46,7 @@ export function toCityKey(text) {
 export function matchesQualifier({ region, countryCode }, qualifier) {
   const areaNames = [
     region,
+    getRegionName(region, 'es'),
     countryCode,
     getCountryName(countryCode, 'en'),
     getCountryName(countryCode, 'es'),

@@ -1,4 +1,10 @@
-import { getCountryName, matchesQualifier, splitWords, toCityKey } from './cityText.js';
+import {
+  getCountryName,
+  getRegionName,
+  matchesQualifier,
+  splitWords,
+  toCityKey,
+} from './cityText.js';
 import { findCityById, listCitiesByKeyPrefix } from './queries.js';
 
 const SUGGESTION_COUNT = 8;
@@ -11,7 +17,7 @@ function toCity(row, locale = 'en') {
   return {
     id: String(row.id),
     name: (locale === 'es' ? row.nameEs : row.nameEn) || row.name,
-    region: row.region,
+    region: getRegionName(row.region, locale),
     countryCode: row.countryCode,
     country: getCountryName(row.countryCode, locale),
     lat: row.lat,
