@@ -6,11 +6,17 @@ import { createTestHome } from '../test/fixtures/home';
 import { createTestInvitation, createTestMatch } from '../test/fixtures/matches';
 import { createTestNotification } from '../test/fixtures/notifications';
 import { createTestCity, createTestPlayer } from '../test/fixtures/players';
-import { createPendingMatch, createPlayedMatch } from '../test/fixtures/results';
+import {
+  createPendingMatch,
+  createPlayedMatch,
+  createValidatedMatch,
+} from '../test/fixtures/results';
+import { createTestComment } from '../test/fixtures/social';
 import { fillField, pressButton } from '../test/userActions';
 import * as textModule from './components/display/Text';
 import { FindScreen } from './features/find/screens/FindScreen';
 import { HomeScreen } from './features/home/screens/HomeScreen';
+import { MatchDetailScreen } from './features/matches/screens/MatchDetailScreen';
 import { MembersScreen } from './features/members/screens/MembersScreen';
 import { EditProfileScreen } from './features/profile/screens/EditProfileScreen';
 
@@ -23,6 +29,14 @@ test('one request fills every section of Home', async () => {
     resultsToValidate: [createPendingMatch()],
     missingResults: [createPlayedMatch()],
     events: [event],
+    activity: [
+      {
+        id: 'result',
+        kind: 'result',
+        occurredAt: '2026-01-10T09:00:00.000Z',
+        match: createValidatedMatch(),
+      },
+    ],
   });
 
   const { server } = await renderWithProviders(<HomeScreen />, { responses: { getHome } });
@@ -83,6 +97,18 @@ describe('typing re-renders no row', () => {
     await fillField('City', 'Tol');
 
     await expectNoRowRender({ fieldLabel: 'City', rowText: 'Toledo' });
+  });
+
+  test("of a match's comments", async () => {
+    await renderWithProviders(<MatchDetailScreen />, {
+      params: { matchId: 'match-1' },
+      responses: {
+        getMatch: createTestMatch({ allowedActions: ['comment'] }),
+        listComments: createPage([createTestComment()]),
+      },
+    });
+
+    await expectNoRowRender({ fieldLabel: 'Add a comment', rowText: 'Well played!' });
   });
 
   test("of a club's members", async () => {

@@ -26,7 +26,7 @@ defineScreens([
     name: 'find-no-city',
     login: 'no-city',
     path: async ({ createPlayer }) => {
-      await createPlayer({ login: 'no-city', city: 'Villarriba del Saque' });
+      await createPlayer({ login: 'no-city', city: 'Villarriba del Saque y de la Volea' });
       return '/find';
     },
   },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, CourtCover, Screen, Text } from '../../../components';
 import { useSubmit } from '../../../hooks';
@@ -18,6 +19,9 @@ export function ProfileSetupScreen() {
   const [stepIndex, setStepIndex] = useState(0);
   const step = PROFILE_STEPS[stepIndex];
   const isLastStep = stepIndex === PROFILE_STEPS.length - 1;
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // Below the cover, the city suggestions would be behind the keyboard.
+  const hasCover = !(isKeyboardVisible && step.name === 'location');
 
   async function showNextStep() {
     const isValid = await form.trigger(step.fieldNames, { shouldFocus: true });
@@ -53,12 +57,14 @@ export function ProfileSetupScreen() {
         />
       }
     >
-      <CourtCover surface={surface}>
-        <Text role="heading" variant="display" color="onCover">
-          {t(`steps.${step.name}.title`)}
-        </Text>
-        <Text color="onCover">{t(`steps.${step.name}.subtitle`)}</Text>
-      </CourtCover>
+      {hasCover && (
+        <CourtCover surface={surface}>
+          <Text role="heading" variant="display" color="onCover">
+            {t(`steps.${step.name}.title`)}
+          </Text>
+          <Text color="onCover">{t(`steps.${step.name}.subtitle`)}</Text>
+        </CourtCover>
+      )}
       <step.Fields form={form} />
       {stepIndex === 0 && <InviteCodeEntry />}
     </Screen>

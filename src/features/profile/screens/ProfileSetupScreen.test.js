@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createPage, createTestUser, renderWithProviders } from '../../../../test';
 import { createTestCity } from '../../../../test/fixtures/players';
@@ -13,7 +14,10 @@ const newUser = createTestUser({
   availability: [],
 });
 
-function renderSetup(cities = []) {
+function renderSetup(cities = [], { isKeyboardVisible = false } = {}) {
+  useKeyboardState.mockImplementation((selectValue) =>
+    selectValue({ isVisible: isKeyboardVisible, height: 0 }),
+  );
   return renderWithProviders(<ProfileSetupScreen />, {
     user: newUser,
     responses: { listCities: createPage(cities) },
@@ -67,4 +71,12 @@ test('asks before continuing with a partly typed city', async () => {
   await pressButton('Next');
 
   expect(await screen.findByText("We can't find “Tole”")).toBeOnTheScreen();
+});
+
+test('hides the cover while the keyboard is open on the city step', async () => {
+  await renderSetup([], { isKeyboardVisible: true });
+
+  await typeCity('Tole');
+
+  expect(screen.queryByRole('heading', { name: 'Where do you play?' })).toBeNull();
 });

@@ -87,7 +87,7 @@ export function SettingsScreen({ navigation }) {
           subtitle={
             mutedCount > 0
               ? t('notifications.muted', { count: mutedCount })
-              : t('notifications.allOn')
+              : t('notifications.hint')
           }
           onPress={() => navigation.navigate('NotificationSettings')}
         />
