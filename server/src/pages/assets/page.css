@@ -176,6 +176,13 @@ p.prose {
 .button:active {
   opacity: 0.8;
 }
+.sticky-action {
+  position: sticky;
+  bottom: 0;
+  margin: -12px 0;
+  padding: 12px 0;
+  background: var(--background);
+}
 .stores {
   display: grid;
   grid-auto-columns: 1fr;

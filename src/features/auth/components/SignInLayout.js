@@ -29,7 +29,7 @@ export function SignInLayout({ children }) {
           <Text variant="hero" role="heading">
             {t('signIn.headline')}
           </Text>
-          <Text color="textMuted" style={styles.tagline}>
+          <Text color="onCover" style={styles.tagline}>
             {t('signIn.tagline')}
           </Text>
         </Column>

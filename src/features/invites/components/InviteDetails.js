@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '../../../components';
 import { formatDateTime, getFirstName, joinDetails } from '../../../utils';
-import { ClashWarning, formatPlace, MatchCover } from '../../matches';
+import { ClashWarning, formatPlace, isInPast, MatchCover } from '../../matches';
 import { InviterRow } from './InviterRow';
 
 /** @param {{ invite: import('../../../api/apiTypes').MatchInvite }} props */
@@ -40,7 +40,9 @@ export function InviteDetails({ invite }) {
         <ListRow
           icon="timer-sand"
           tone="neutral"
-          title={t('matches:detail.firstToAccept')}
+          title={t(
+            isInPast(invite.scheduledAt) ? 'invite.confirmToCount' : 'matches:detail.firstToAccept',
+          )}
           subtitle={t('invite.validUntil', { expiry })}
         />
       </ListGroup>

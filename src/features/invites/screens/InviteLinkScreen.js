@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetMatchQuery } from '../../../api';
 import { QueryState, Screen, Skeleton } from '../../../components';
 import { formatDateTime } from '../../../utils';
-import { formatPlace, MatchActionButton, MatchCover, useShareMatch } from '../../matches';
+import { formatPlace, isInPast, MatchActionButton, MatchCover, useShareMatch } from '../../matches';
 import { InviteCodeCard } from '../components/InviteCodeCard';
 import { InviteShareButtons } from '../components/InviteShareButtons';
 
@@ -56,7 +56,7 @@ function InviteLink({ match }) {
       <InviteCodeCard
         url={match.inviteUrl}
         code={match.inviteCode}
-        caption={t('link.caption', { expiry })}
+        caption={t(isInPast(match.scheduledAt) ? 'link.playedCaption' : 'link.caption', { expiry })}
       />
       <MatchActionButton
         match={match}
