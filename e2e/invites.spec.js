@@ -87,7 +87,7 @@ test('a link accepted after the match was played leads to Enter result', async (
   await expect(page.getByRole('button', { name: 'Enter result' })).toBeVisible();
 });
 
-test('the Invite screen gives way to the match when the link is accepted', async ({
+test('Match detail replaces the Invite screen when the link is accepted', async ({
   createPlayer,
   openApp,
 }) => {

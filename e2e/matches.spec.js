@@ -7,7 +7,12 @@ import {
   pressButton,
   waitForNotification,
 } from './support/matchActions';
-import { createAcceptedMatch, listMatches, sendInvitation } from './support/matchData';
+import {
+  createAcceptedMatch,
+  getMatchTime,
+  listMatches,
+  sendInvitation,
+} from './support/matchData';
 
 let ana;
 let bruno;
@@ -148,6 +153,45 @@ test('Send books a free court for a club member', async ({
   await expectVisibleText(page, 'Court booked');
   const [match] = await listMatches(bruno, 'invitations');
   expect((await ana.api.get('/bookings')).items).toMatchObject([{ matchId: match.id }]);
+});
+
+test("a member's invitation has the time of the Challenge button when no court is free then", async ({
+  createPlayer,
+  runOperator,
+  openApp,
+}) => {
+  const { club, court } = await createClubWithCourt(
+    { createPlayer, runOperator },
+    { members: [ana] },
+  );
+  const [{ nextSharedTime }] = (await ana.api.get('/players')).items;
+  await club.admin.api.post('/bookings', { courtId: court.id, start: nextSharedTime });
+  const page = await openApp(ana, '/find');
+
+  await pressButton(page, /^Challenge.*Bruno Gil/);
+  await pressButton(page, 'Send invitation');
+
+  await expectVisibleText(page, 'Waiting for an answer');
+  expect(await listMatches(bruno, 'invitations')).toMatchObject([{ scheduledAt: nextSharedTime }]);
+});
+
+test('the creator books another court after accepting a new time', async ({
+  createPlayer,
+  runOperator,
+  openApp,
+}) => {
+  const { court } = await createClubWithCourt({ createPlayer, runOperator }, { members: [ana] });
+  const match = await sendInvitation(ana, { opponentId: bruno.id, courtId: court.id });
+  const scheduledAt = getMatchTime(4);
+  await bruno.api.post(`/matches/${match.id}/proposals`, { scheduledAt });
+  const page = await openApp(ana, `/m/${match.id}`);
+
+  await pressButton(page, 'Accept change');
+  await pressButton(page, /Book a court/);
+  await pressButton(page, 'Yes, book it');
+
+  await expectVisibleText(page, 'Court booked');
+  expect((await ana.api.get(`/matches/${match.id}`)).booking.start).toBe(scheduledAt);
 });
 
 test('either player can cancel an upcoming match', async ({ openApp }) => {

@@ -2060,6 +2060,51 @@ paths:
                 $ref: '#/components/schemas/Match'
         default:
           $ref: '#/components/responses/Problem'
+  /matches/{id}/courts:
+    get:
+      operationId: listAddableCourts
+      summary: List the courts that I can add to my match
+      description: Empty unless I created the match, and it is in the future and has
+        no booking.
+      tags:
+        - Matches
+        - Bookings
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: My bookings that cover `scheduledAt`, or else the free slots that
+            start then.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourtOptionList'
+        default:
+          $ref: '#/components/responses/Problem'
+    post:
+      operationId: addMatchCourt
+      summary: Book a court for my match, or link one of my bookings to it
+      description: 'Errors: INVALID_MATCH_STATE, and those of `POST /bookings`.'
+      tags:
+        - Matches
+        - Bookings
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMatchCourt'
+      responses:
+        '200':
+          description: The updated match.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+        default:
+          $ref: '#/components/responses/Problem'
   /matches/{id}/calendar-links:
     post:
       operationId: createMatchCalendarLink
@@ -2160,7 +2205,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/FreeCourtList'
+                $ref: '#/components/schemas/CourtOptionList'
         default:
           $ref: '#/components/responses/Problem'
   /clubs/{id}/member-imports/preview:
@@ -4499,6 +4544,17 @@ components:
           type: string
           nullable: true
           maxLength: 300
+    NewMatchCourt:
+      description: Either `courtId` or `bookingId`.
+      type: object
+      additionalProperties: false
+      minProperties: 1
+      maxProperties: 1
+      properties:
+        courtId:
+          $ref: '#/components/schemas/Id'
+        bookingId:
+          $ref: '#/components/schemas/Id'
     NewProposal:
       description: An omitted field keeps the match's value. A null or blank `place`
         clears it.
@@ -4703,6 +4759,7 @@ components:
       required:
         - upcomingMatches
         - invitations
+        - invitationCount
         - openMatches
         - resultsToValidate
         - missingResults
@@ -4711,6 +4768,9 @@ components:
           $ref: '#/components/schemas/MatchArray'
         invitations:
           $ref: '#/components/schemas/MatchArray'
+        invitationCount:
+          type: integer
+          description: All invitations and proposals that wait for the caller's answer.
         openMatches:
           $ref: '#/components/schemas/MatchArray'
         resultsToValidate:
@@ -4745,7 +4805,7 @@ components:
           type: string
         surface:
           $ref: '#/components/schemas/MatchSurface'
-    FreeCourtList:
+    CourtOptionList:
       type: object
       required:
         - items

@@ -3,7 +3,12 @@ import { createPage, renderApp, renderWithProviders } from '../test';
 import { CLUB_ID, createTestDashboard, createTestMember } from '../test/fixtures/clubs';
 import { createTestEvent } from '../test/fixtures/events';
 import { createTestHome } from '../test/fixtures/home';
-import { createTestInvitation, createTestMatch } from '../test/fixtures/matches';
+import {
+  createTestInvitation,
+  createTestMatch,
+  createTestSuggestions,
+  MARCOS,
+} from '../test/fixtures/matches';
 import { createTestNotification } from '../test/fixtures/notifications';
 import { createTestCity, createTestPlayer } from '../test/fixtures/players';
 import {
@@ -17,6 +22,7 @@ import * as textModule from './components/display/Text';
 import { FindScreen } from './features/find/screens/FindScreen';
 import { HomeScreen } from './features/home/screens/HomeScreen';
 import { MatchDetailScreen } from './features/matches/screens/MatchDetailScreen';
+import { ScheduleMatchScreen } from './features/matches/screens/ScheduleMatchScreen';
 import { MembersScreen } from './features/members/screens/MembersScreen';
 import { EditProfileScreen } from './features/profile/screens/EditProfileScreen';
 
@@ -109,6 +115,18 @@ describe('typing re-renders no row', () => {
     });
 
     await expectNoRowRender({ fieldLabel: 'Add a comment', rowText: 'Well played!' });
+  });
+
+  test('of the opponents in Schedule match', async () => {
+    await renderWithProviders(<ScheduleMatchScreen />, {
+      responses: {
+        getMatchSuggestions: createTestSuggestions({ opponent: null }),
+        listMatchOpponents: { items: [MARCOS] },
+      },
+    });
+    await screen.findByRole('button', { name: 'Send invite link', disabled: false });
+
+    await expectNoRowRender({ fieldLabel: 'Place', rowText: 'Marcos' });
   });
 
   test("of a club's members", async () => {

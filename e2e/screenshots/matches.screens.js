@@ -1,7 +1,13 @@
 import { defineScreens } from '../support/defineScreens';
-import { getMatchTime, listMatches, sendInvitation } from '../support/matchData';
+import {
+  createAcceptedMatch,
+  getMatchTime,
+  listMatches,
+  sendInvitation,
+} from '../support/matchData';
 
 const ALL_STATES = ['loading', 'error', 'offline', 'empty'];
+const OTHER_PLAYER_PROFILE = { displayName: 'Pablo Serra', city: 'Soria' };
 
 function createMatchPathResolver({ tab, isExpected = Boolean, suffix = '' }) {
   return async ({ account }) =>
@@ -10,7 +16,7 @@ function createMatchPathResolver({ tab, isExpected = Boolean, suffix = '' }) {
 
 function createInvitePathResolver(prepareMatch) {
   return async ({ account, createPlayer, database }) => {
-    const creator = await createPlayer({ displayName: 'Pablo Serra', city: 'Soria' });
+    const creator = await createPlayer(OTHER_PLAYER_PROFILE);
     const [{ scheduledAt }] = await listMatches(account, 'upcoming');
     const match = await sendInvitation(creator, { scheduledAt, note: 'Loser buys the drinks.' });
     await prepareMatch?.({ creator, match, createPlayer, database });
@@ -29,8 +35,31 @@ async function resolveOwnInvitePath({ account }) {
 }
 
 async function resolveSignedOutInvitePath({ createPlayer }) {
-  const creator = await createPlayer({ displayName: 'Pablo Serra', city: 'Soria' });
+  const creator = await createPlayer(OTHER_PLAYER_PROFILE);
   return `/i/${(await sendInvitation(creator)).inviteCode}`;
+}
+
+async function resolveMatchWithoutCourtPath({ account, createPlayer }) {
+  const opponent = await createPlayer(OTHER_PLAYER_PROFILE);
+  const { freeCourts } = await account.api.get('/match-suggestions');
+  const fields = { scheduledAt: freeCourts[0].start, place: null };
+  return `/m/${(await createAcceptedMatch(account, opponent, fields)).id}`;
+}
+
+function createReceivedMatchPathResolver({ dayOffset, answerPath, answerBody }) {
+  return async ({ account, createPlayer }) => {
+    const creator = await createPlayer(OTHER_PLAYER_PROFILE);
+    const scheduledAt = getMatchTime(dayOffset);
+    const { id } = await sendInvitation(creator, { opponentId: account.id, scheduledAt });
+    if (answerPath) {
+      await account.api.post(`/matches/${id}/${answerPath}`, answerBody);
+    }
+    return `/m/${id}`;
+  };
+}
+
+async function resolveRecordedLinkPath({ account }) {
+  return `/m/${(await sendInvitation(account, { scheduledAt: getMatchTime(-1) })).id}/invite`;
 }
 
 const createButtonPress =
@@ -40,6 +69,12 @@ const createButtonPress =
 
 defineScreens([
   { name: 'matches-invitations', path: '/matches?tab=invitations', states: ['empty'] },
+  {
+    name: 'matches-sent',
+    path: '/matches?tab=invitations',
+    prepare: ({ page, t }) =>
+      page.getByRole('button', { name: t('matches:actions.showInvite') }).scrollIntoViewIfNeeded(),
+  },
   { name: 'matches-upcoming', path: '/matches?tab=upcoming', states: ALL_STATES },
   { name: 'matches-past', path: '/matches?tab=past', states: ['empty'] },
   { name: 'matches-open', path: '/open-matches', states: ['empty'] },
@@ -79,6 +114,36 @@ defineScreens([
     path: createMatchPathResolver({ tab: 'upcoming', isExpected: (match) => match.proposal }),
   },
   { name: 'match-propose', path: createMatchPathResolver({ tab: 'upcoming', suffix: '/propose' }) },
+  { name: 'match-no-court', login: 'admin', path: resolveMatchWithoutCourtPath },
+  {
+    name: 'match-add-court',
+    login: 'admin',
+    path: resolveMatchWithoutCourtPath,
+    prepare: ({ page, t }) =>
+      page
+        .getByRole('button', { name: t('matches:addCourt.freeSlot.label') })
+        .first()
+        .click(),
+  },
+  {
+    name: 'match-did-you-play',
+    login: 'admin',
+    path: createReceivedMatchPathResolver({ dayOffset: -1 }),
+  },
+  {
+    name: 'match-declined',
+    login: 'admin',
+    path: createReceivedMatchPathResolver({ dayOffset: 20, answerPath: 'decline' }),
+  },
+  {
+    name: 'match-proposal-sent',
+    login: 'admin',
+    path: createReceivedMatchPathResolver({
+      dayOffset: 20,
+      answerPath: 'proposals',
+      answerBody: { place: 'Casa de Campo' },
+    }),
+  },
   { name: 'match-unavailable', path: '/m/00000000-0000-4000-8000-000000000000' },
   {
     name: 'invite-link',
@@ -88,6 +153,7 @@ defineScreens([
       suffix: '/invite',
     }),
   },
+  { name: 'invite-link-recorded', login: 'admin', path: resolveRecordedLinkPath },
   { name: 'invite-received', path: createInvitePathResolver(), states: ['loading', 'error'] },
   { name: 'invite-signed-out', login: null, path: resolveSignedOutInvitePath },
   { name: 'invite-own', path: resolveOwnInvitePath },

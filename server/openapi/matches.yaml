@@ -171,6 +171,38 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Match' }
+  /matches/{id}/courts:
+    get:
+      operationId: listAddableCourts
+      summary: List the courts that I can add to my match
+      description: Empty unless I created the match, and it is in the future and has no booking.
+      tags: [Matches, Bookings]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: My bookings that cover `scheduledAt`, or else the free slots that start then.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CourtOptionList' }
+    post:
+      operationId: addMatchCourt
+      summary: Book a court for my match, or link one of my bookings to it
+      description: 'Errors: INVALID_MATCH_STATE, and those of `POST /bookings`.'
+      tags: [Matches, Bookings]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NewMatchCourt' }
+      responses:
+        '200':
+          description: The updated match.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Match' }
   /matches/{id}/calendar-links:
     post:
       operationId: createMatchCalendarLink
@@ -246,7 +278,7 @@ paths:
           description: Free slots that start within an hour of `scheduledAt`.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/FreeCourtList' }
+              schema: { $ref: '#/components/schemas/CourtOptionList' }
 
 components:
   schemas:
@@ -270,6 +302,15 @@ components:
         bookingId: { $ref: '#/components/schemas/Id' }
         format: { $ref: '#/components/schemas/MatchFormat' }
         note: { type: string, nullable: true, maxLength: 300 }
+    NewMatchCourt:
+      description: Either `courtId` or `bookingId`.
+      type: object
+      additionalProperties: false
+      minProperties: 1
+      maxProperties: 1
+      properties:
+        courtId: { $ref: '#/components/schemas/Id' }
+        bookingId: { $ref: '#/components/schemas/Id' }
     NewProposal:
       description: An omitted field keeps the match's value. A null or blank `place` clears it.
       type: object
@@ -407,10 +448,21 @@ components:
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
     HomeMatchesSections:
       type: object
-      required: [upcomingMatches, invitations, openMatches, resultsToValidate, missingResults]
+      required:
+        [
+          upcomingMatches,
+          invitations,
+          invitationCount,
+          openMatches,
+          resultsToValidate,
+          missingResults,
+        ]
       properties:
         upcomingMatches: { $ref: '#/components/schemas/MatchArray' }
         invitations: { $ref: '#/components/schemas/MatchArray' }
+        invitationCount:
+          type: integer
+          description: All invitations and proposals that wait for the caller's answer.
         openMatches: { $ref: '#/components/schemas/MatchArray' }
         resultsToValidate: { $ref: '#/components/schemas/MatchArray' }
         missingResults: { $ref: '#/components/schemas/MatchArray' }
@@ -427,7 +479,7 @@ components:
         clubName: { type: string }
         courtName: { type: string }
         surface: { $ref: '#/components/schemas/MatchSurface' }
-    FreeCourtList:
+    CourtOptionList:
       type: object
       required: [items]
       properties:

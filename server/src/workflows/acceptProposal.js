@@ -1,8 +1,8 @@
 import { runInTransaction } from '../database/transaction.js';
 import { releaseMatchBooking } from '../features/bookings/service.js';
+import { isBookingKept } from '../features/matches/courtRules.js';
 import { markMatchAccepted } from '../features/matches/invitationService.js';
 import { notifyMatchPlayers } from '../features/matches/matchEvents.js';
-import { isBookingKept } from '../features/matches/proposalRules.js';
 import { closeProposal, lockMatchForProposalAction } from '../features/matches/proposalService.js';
 import { updateMatch } from '../features/matches/queries.js';
 import { getMatch } from '../features/matches/service.js';

@@ -106,10 +106,10 @@ export function expireInvitation(outerContext, { matchId }) {
 }
 
 /** Job: frees the court of an invitation that is still unanswered at the cancellation cutoff. */
-export function releaseUnansweredBooking(outerContext, { matchId, cutoff }) {
+export function releaseUnansweredBooking(outerContext, { matchId, bookingId, cutoff }) {
   return runInTransaction(outerContext, async (context) => {
-    const { state, bookingId } = await lockMatch(context, { matchId });
-    if (state !== 'invited' || !bookingId) {
+    const lockedMatch = await lockMatch(context, { matchId });
+    if (lockedMatch.state !== 'invited' || lockedMatch.bookingId !== bookingId) {
       return;
     }
     const match = await updateMatch(context.db, { matchId, bookingId: null, place: null });

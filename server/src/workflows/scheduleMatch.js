@@ -1,11 +1,10 @@
 import { runInTransaction } from '../database/transaction.js';
-import { getCancellationDeadline } from '../features/bookings/bookingRules.js';
-import { createBooking, getBookingForMatch } from '../features/bookings/service.js';
+import { formatCourtPlace } from '../features/matches/courtRules.js';
 import { assertCanInvite, createMatch } from '../features/matches/invitationService.js';
 import { acquireInvitationLock, findMatchByIdempotencyKey } from '../features/matches/queries.js';
 import { getMatch } from '../features/matches/service.js';
-import { enqueueJob } from '../jobs/enqueueJob.js';
 import { createProblem } from '../problems/index.js';
+import { reserveMatchCourt, scheduleUnansweredBookingRelease } from './bookMatchCourt.js';
 
 function assertExclusive(params, firstName, secondName) {
   if (params[firstName] && params[secondName]) {
@@ -15,25 +14,15 @@ function assertExclusive(params, firstName, secondName) {
   }
 }
 
-function reserveCourt(context, { user, courtId, bookingId, scheduledAt }) {
-  const userId = user.id;
-  return courtId
-    ? createBooking(context, { userId, courtId, start: scheduledAt, isMadeWithMatch: true })
-    : getBookingForMatch(context, { userId, bookingId, scheduledAt });
-}
-
 async function createMatchOnCourt(context, params) {
-  const booking = await reserveCourt(context, params);
+  const booking = await reserveMatchCourt(context, params);
   const match = await createMatch(context, {
     ...params,
     bookingId: booking.id,
-    place: `${booking.clubName} · ${booking.courtName}`,
+    place: formatCourtPlace(booking),
   });
-
-  const cutoff = getCancellationDeadline(booking.start);
-  if (params.courtId && cutoff > context.clock.now()) {
-    const payload = { matchId: match.id, cutoff };
-    await enqueueJob(context, 'releaseUnansweredBooking', payload, { runAt: cutoff });
+  if (params.courtId) {
+    await scheduleUnansweredBookingRelease(context, { matchId: match.id, booking });
   }
   return match;
 }

@@ -87,6 +87,17 @@ describe('GET /home', () => {
     assert.deepEqual(await fetchHomeSectionIds(creator, 'invitations'), []);
   });
 
+  test('counts the invitations that exceed the section size', async () => {
+    const { creator, opponent } = await createTestPlayers(server);
+    for (let index = 0; index < 7; index += 1) {
+      await createTestMatch(server, { creator, opponent, state: 'invited' });
+    }
+
+    const { body } = await server.requestAs(opponent).get('/home').expect(200);
+
+    assert.equal(body.invitationCount, 7);
+  });
+
   test('moves an invitation to its creator after a counter-proposal', async () => {
     const { creator, opponent } = await createTestPlayers(server);
     const match = await sendInvitation(server, { creator, opponent });

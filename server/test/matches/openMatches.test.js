@@ -8,7 +8,7 @@ import {
   sendInvitation,
 } from '../support/matchFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createTestBlock, createTestUser } from '../support/userFixtures.js';
+import { buildTestProfile, createTestBlock, createTestUser } from '../support/userFixtures.js';
 
 const server = setUpTestServer();
 
@@ -30,6 +30,19 @@ test('shows the time and city, without place, note or code, to a nearby player',
   assert.deepEqual([match.scheduledAt, match.city], [SATURDAY_10_00, 'Madrid']);
   assert.deepEqual([match.place, match.note, match.inviteCode], [null, null, null]);
   assert.deepEqual(match.allowedActions, ['accept']);
+});
+
+test("keeps the match's city after its creator changes city", async () => {
+  const { creator } = await postOpenMatch();
+  await server
+    .requestAs(creator)
+    .put('/me/profile')
+    .send(buildTestProfile({ city: 'Lugo' }))
+    .expect(200);
+
+  const [match] = await fetchOpenMatches(await createTestUser(server));
+
+  assert.equal(match.city, 'Madrid');
 });
 
 test('lists the match on Home', async () => {

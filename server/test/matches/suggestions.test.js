@@ -64,6 +64,17 @@ describe('suggested times', () => {
     assert.equal((await fetchSuggestions(user)).times[0], getJanuaryTime('07', '12:00'));
   });
 
+  test('are returned for a block in the hour that daylight saving skips', async () => {
+    server.clock.set(new Date('2030-03-08T12:00:00Z'));
+    const user = await createTestUser(server, {
+      city: 'New York',
+      timeZone: 'America/New_York',
+      availability: [{ day: 0, start: '02:00', end: '03:00' }],
+    });
+
+    assert.equal((await fetchSuggestions(user)).times.length, 3);
+  });
+
   for (const role of ['creator', 'opponent']) {
     test(`are clear of the ${role}'s other matches`, async () => {
       const players = await createTestPlayers(server);

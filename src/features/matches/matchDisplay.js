@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import { getPlayerName } from '../../utils';
+import { formatTimeRange, formatZoneLabel, getPlayerName, joinDetails } from '../../utils';
 
 /** @typedef {import('../../api/apiTypes').Match} Match */
 
@@ -87,6 +87,11 @@ export function formatOpponentName(match, userId) {
 
 export function formatPlace(place) {
   return place || i18next.t('matches:placeToBeAgreed');
+}
+
+export function formatCourtSlot({ courtName, start, end, timeZone }) {
+  const timeRange = formatTimeRange(start, end, { timeZone });
+  return joinDetails(courtName, timeRange, formatZoneLabel(start, { timeZone }));
 }
 
 /** Only the two players see the place. Others see the city of an open match, or nothing. */

@@ -1,10 +1,11 @@
 import { createProblem } from '../../problems/index.js';
-import { addMilliseconds } from '../../utils/dates.js';
+import { addMilliseconds, HOUR_MS } from '../../utils/dates.js';
 import { createCalendarUrl, revokeCalendarUrls } from '../calendar/service.js';
 import { isParticipant } from './matchState.js';
 import { getMatch } from './service.js';
-import { MATCH_DURATION_MS } from './suggestedTimes.js';
 import { MATCH_TEXTS } from './texts.js';
+
+const DEFAULT_DURATION_MS = 2 * HOUR_MS;
 
 const getCalendarUid = (matchId) => `match-${matchId}`;
 
@@ -28,7 +29,7 @@ export async function createMatchCalendarUrl(context, { user, matchId }) {
     description: [texts.formats[match.format], match.note, matchUrl].filter(Boolean).join('\n'),
     location: match.place,
     start: match.scheduledAt,
-    end: match.booking?.end ?? addMilliseconds(match.scheduledAt, MATCH_DURATION_MS),
+    end: match.booking?.end ?? addMilliseconds(match.scheduledAt, DEFAULT_DURATION_MS),
   });
 }
 

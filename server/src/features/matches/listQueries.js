@@ -1,10 +1,11 @@
+import { queryRow } from '../../database/query.js';
 import { buildRadiusBindings } from '../../utils/geo.js';
 import { NEARBY_CITIES_SQL } from '../cities/queries.js';
 import { buildNotBlockedCondition } from '../players/visibility.js';
 import { buildPlayerMatchesSql } from './playerMatchesSql.js';
 import { queryMatchViews } from './viewQueries.js';
 
-const HOME_SECTION_SIZE = 5;
+export const HOME_SECTION_SIZE = 5;
 
 const IS_UNANSWERED = `(m.state = 'invited' AND m.expires_at > :now)`;
 const IS_UPCOMING = `(m.state = 'accepted' AND m.scheduled_at > :now)`;
@@ -127,4 +128,11 @@ export function listHomeMatchViews(db, { user, now }) {
     extraColumns: [CANDIDATE_COLUMN],
     bindings: { userId: user.id, now, ...(hasLocation && buildOpenMatchesBindings(user)) },
   });
+}
+
+/** Counts every match of Home's `invitations` section, beyond HOME_SECTION_SIZE. */
+export async function countReceivedInvitations(db, { userId, now }) {
+  const sql = buildPlayerMatchesSql(HOME_SECTIONS.invitations);
+  const { count } = await queryRow(db, `SELECT count(*) FROM (${sql}) m`, { userId, now });
+  return count;
 }

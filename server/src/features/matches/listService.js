@@ -1,5 +1,11 @@
 import { buildPage, decodeCursor } from '../../database/paging.js';
-import { listHomeMatchViews, listOpenMatchViews, listTabMatchViews } from './listQueries.js';
+import {
+  countReceivedInvitations,
+  HOME_SECTION_SIZE,
+  listHomeMatchViews,
+  listOpenMatchViews,
+  listTabMatchViews,
+} from './listQueries.js';
 import { toVisibleMatches } from './service.js';
 
 async function loadMatchPage(context, { user, cursor, limit, listRows }) {
@@ -28,14 +34,21 @@ export async function listOpenMatches(context, { user, cursor, limit }) {
 }
 
 export async function loadHomeSections(context, { user }) {
-  const homeRows = await listHomeMatchViews(context.db, { user, now: context.clock.now() });
+  const now = context.clock.now();
+  const homeRows = await listHomeMatchViews(context.db, { user, now });
   const listSection = (section) => {
     const rows = homeRows.filter((row) => row.section === section);
     return toVisibleMatches(context, { rows, viewerId: user.id });
   };
+  const invitations = listSection('invitations');
+  const invitationCount =
+    invitations.length < HOME_SECTION_SIZE
+      ? invitations.length
+      : await countReceivedInvitations(context.db, { userId: user.id, now });
   return {
     upcomingMatches: listSection('upcomingMatches'),
-    invitations: listSection('invitations'),
+    invitations,
+    invitationCount,
     openMatches: listSection('openMatches'),
     resultsToValidate: listSection('resultsToValidate'),
     missingResults: listSection('missingResults').reverse(),

@@ -44,6 +44,10 @@ export const NOTIFICATION_TEXTS = {
       title: `${name} declined your change`,
       body: `The match stays on ${when}.`,
     }),
+    matchCourtBooked: ({ name, when, place }) => ({
+      title: `${name} booked a court`,
+      body: `${when} · ${place}`,
+    }),
     matchCourtCancelled: ({ when }) => ({
       title: 'Your match has no court now',
       body: `The booking for ${when} was cancelled. Agree on another place.`,
@@ -96,6 +100,10 @@ export const NOTIFICATION_TEXTS = {
     proposalDeclined: ({ name, when }) => ({
       title: `${name} ha rechazado tu cambio`,
       body: `El partido se mantiene el ${when}.`,
+    }),
+    matchCourtBooked: ({ name, when, place }) => ({
+      title: `${name} ha reservado pista`,
+      body: `${when} · ${place}`,
     }),
     matchCourtCancelled: ({ when }) => ({
       title: 'Tu partido se ha quedado sin pista',

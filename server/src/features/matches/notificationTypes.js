@@ -17,6 +17,7 @@ const OPTIONS_BY_TYPE = {
   matchProposal: { category: 'matchUpdate', getAcceptPath: getAcceptProposalPath },
   proposalAccepted: { category: 'matchUpdate' },
   proposalDeclined: { category: 'matchUpdate' },
+  matchCourtBooked: { category: 'matchUpdate' },
   matchCourtCancelled: { category: 'matchUpdate' },
   matchCourtReleased: { category: 'matchUpdate' },
 };

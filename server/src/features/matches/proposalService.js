@@ -2,6 +2,7 @@ import { runInTransaction } from '../../database/transaction.js';
 import { createProblem } from '../../problems/index.js';
 import { addMilliseconds, DAY_MS } from '../../utils/dates.js';
 import { cleanLine } from '../../utils/text.js';
+import { resolveProposedPlace } from './courtRules.js';
 import { assertValidMatchTime, MAX_DAILY_REFUSALS_PER_RECIPIENT } from './invitationRules.js';
 import {
   dismissRequestNotifications,
@@ -15,7 +16,6 @@ import {
   insertProposal,
   updateProposalState,
 } from './proposalQueries.js';
-import { resolveProposedPlace } from './proposalRules.js';
 import { getMatch, lockMatchForAction } from './service.js';
 
 export async function closeProposal(context, { match, proposal, state }) {

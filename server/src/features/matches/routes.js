@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { acceptProposal } from '../../workflows/acceptProposal.js';
+import { addMatchCourt, listAddableCourts } from '../../workflows/bookMatchCourt.js';
 import { cancelMatch, declineMatch } from '../../workflows/closeMatch.js';
 import { scheduleMatch } from '../../workflows/scheduleMatch.js';
 import { createMatchCalendarUrl } from './calendarEntry.js';
@@ -63,6 +64,14 @@ export function createMatchesRouter(context) {
       place: body.place,
     });
     response.json(match);
+  });
+
+  router.get('/matches/:id/courts', async ({ user, params }, response) => {
+    response.json(await listAddableCourts(context, { user, matchId: params.id }));
+  });
+
+  router.post('/matches/:id/courts', async ({ user, params, body }, response) => {
+    response.json(await addMatchCourt(context, { ...body, user, matchId: params.id }));
   });
 
   router.post('/matches/:id/calendar-links', async ({ user, params }, response) => {

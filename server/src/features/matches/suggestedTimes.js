@@ -1,10 +1,9 @@
 import { DateTime } from 'luxon';
 import { HOUR_MS } from '../../utils/dates.js';
-import { findSharedBlocks } from '../profile/availability.js';
+import { findSharedBlocks, MIN_MATCH_GAP_MS } from '../profile/availability.js';
 
 const SUGGESTED_TIME_COUNT = 3;
 const MIN_MATCH_DURATION_MS = HOUR_MS;
-export const MATCH_DURATION_MS = 2 * HOUR_MS;
 
 // Weekday evenings and weekend mornings.
 const DEFAULT_BLOCKS = [
@@ -20,11 +19,11 @@ export function selectAvailability({ ownBlocks, opponentBlocks }) {
     { timeSource: 'opponent', blocks: opponentBlocks },
     { timeSource: 'mine', blocks: ownBlocks },
     { timeSource: 'default', blocks: DEFAULT_BLOCKS },
-  ].find(({ blocks }) => hasRoomForMatch(blocks));
+  ].find(({ blocks }) => hasMatchLengthBlock(blocks));
 }
 
 // Only blocks that are long enough for a match overlap themselves.
-function hasRoomForMatch(blocks) {
+function hasMatchLengthBlock(blocks) {
   return findSharedBlocks(blocks, blocks).length > 0;
 }
 
@@ -32,9 +31,12 @@ function getBlockEnd(time, { blocks, timeZone }) {
   const localTime = DateTime.fromJSDate(time, { zone: timeZone });
   const clockTime = localTime.toFormat('HH:mm');
   const block = blocks.find(
-    ({ day, start, end }) =>
-      day === localTime.weekday % 7 && start <= clockTime && clockTime <= end,
+    ({ day, start, end }) => day === localTime.weekday % 7 && start <= clockTime && clockTime < end,
   );
+  // A start in the hour that daylight saving skips resolves to an instant outside its block.
+  if (!block) {
+    return time;
+  }
   const [hour, minute] = block.end.split(':').map(Number);
   return localTime.set({ hour, minute }).toJSDate();
 }
@@ -45,7 +47,7 @@ function getBlockEnd(time, { blocks, timeZone }) {
  */
 export function selectSuggestedTimes({ freeTimes, courtOptions, blocks, timeZone, busyTimes }) {
   const isClear = (start) =>
-    busyTimes.every((busyTime) => Math.abs(busyTime - start) >= MATCH_DURATION_MS);
+    busyTimes.every((busyTime) => Math.abs(busyTime - start) >= MIN_MATCH_GAP_MS);
 
   const candidates = freeTimes.map((time) => {
     const latestStart = getBlockEnd(time, { blocks, timeZone }) - MIN_MATCH_DURATION_MS;

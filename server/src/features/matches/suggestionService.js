@@ -1,10 +1,11 @@
-import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/dates.js';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../../utils/dates.js';
 import { listCourtOptions } from '../bookings/service.js';
 import { toPlayerSummary } from '../players/playerSummary.js';
 import { getVisibleUser, listPlayers } from '../players/service.js';
-import { listNextFreeTimes } from '../profile/availability.js';
+import { listNextFreeTimes, MIN_MATCH_GAP_MS } from '../profile/availability.js';
+import { toBookingOption } from './courtRules.js';
 import { assertValidMatchTime } from './invitationRules.js';
-import { MATCH_DURATION_MS, selectAvailability, selectSuggestedTimes } from './suggestedTimes.js';
+import { selectAvailability, selectSuggestedTimes } from './suggestedTimes.js';
 import {
   listBusyTimes,
   listFriendsToInvite,
@@ -12,7 +13,7 @@ import {
   listRecentOpponents,
 } from './suggestionQueries.js';
 
-// More free times than are suggested, so that one with no free court can be passed over.
+// More free times than are suggested, so that one with no free court can be skipped.
 const CANDIDATE_TIME_COUNT = 5;
 const OPPONENTS_PER_SOURCE = 8;
 const NAME_SEARCH_LIMIT = 30;
@@ -23,13 +24,9 @@ function removeDuplicates(items, getKey) {
   );
 }
 
-function toBookingOption({ id, start, end, timeZone, clubName, courtName, surface }) {
-  return { bookingId: id, start, end, timeZone, clubName, courtName, surface };
-}
-
 async function listTimesToAvoid({ db, clock }, { userId, opponentId }) {
   const now = clock.now();
-  const range = { now, since: addMilliseconds(now, -MATCH_DURATION_MS) };
+  const range = { now, since: addMilliseconds(now, -MIN_MATCH_GAP_MS) };
   const timeLists = await Promise.all([
     listBusyTimes(db, { userId, states: ['invited', 'accepted'], ...range }),
     opponentId ? listBusyTimes(db, { userId: opponentId, states: ['accepted'], ...range }) : [],
@@ -90,7 +87,7 @@ export async function listMatchCourts(context, { user, scheduledAt }) {
   const { freeSlots } = await listCourtOptions(context, {
     userId: user.id,
     from: addMilliseconds(scheduledAt, -HOUR_MS),
-    to: addMilliseconds(scheduledAt, HOUR_MS + MINUTE_MS),
+    to: addMilliseconds(scheduledAt, HOUR_MS),
   });
   const getOffsetMs = (slot) => Math.abs(slot.start - scheduledAt);
   const nearestFirst = freeSlots.toSorted(

@@ -30,6 +30,11 @@ const BOOKING_SQL = `
   WHERE m.booking_id IS NOT NULL AND b.id = m.booking_id
   LIMIT 1`;
 
+// The creator may have changed city since posting. Until then their profile has its localized name.
+const OPEN_CITY_SQL = `CASE
+  WHEN m.open_city_id = creator.city_id THEN creator.city
+  WHEN m.is_open THEN (SELECT name FROM cities WHERE id = m.open_city_id) END`;
+
 // What getViewerRole needs to know about a viewer who does not play the match.
 const THIRD_PARTY_COLUMNS = [
   `(${buildFriendCondition('m.creator_id', ':userId')}
@@ -57,7 +62,7 @@ export async function queryMatchViews(
        ${buildPlayerSummarySql('creator')} AS creator,
        ${buildPlayerSummarySql('opponent')} AS opponent,
        COALESCE(booking.court_surface, NULLIF(creator.surface, 'any'), 'hard') AS surface,
-       CASE WHEN m.is_open THEN creator.city END AS city,
+       ${OPEN_CITY_SQL} AS city,
        (SELECT to_json(r) FROM match_results r WHERE r.match_id = m.id) AS result,
        (SELECT count(*) FROM comments WHERE comments.match_id = m.id) AS comment_count,
        proposal.id AS proposal_id, proposal.proposed_by,

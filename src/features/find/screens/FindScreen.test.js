@@ -60,14 +60,14 @@ describe('the Challenge button', () => {
   beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(new Date(2027, 0, 9).getTime()));
   afterEach(() => Date.now.mockRestore());
 
-  test('opens Schedule match with the player', async () => {
+  test('opens Schedule match with the player and the shared time', async () => {
     const { getCurrentRoute } = await renderWithSharedTime(nextTuesday);
 
     await userEvent.press(await screen.findByText('Challenge · Tue 19:00'));
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'ScheduleMatch',
-      params: { opponentId: marcos.id },
+      params: { opponentId: marcos.id, scheduledAt: nextTuesday.toISOString() },
     });
   });
 

@@ -5,10 +5,10 @@ import { renderWithProviders } from '../../../../test';
 import { createTestLinkInvitation, createTestMatch } from '../../../../test/fixtures/matches';
 import { InviteLinkScreen } from './InviteLinkScreen';
 
-function renderScreen() {
+function renderScreen(matchFields) {
   return renderWithProviders(<InviteLinkScreen />, {
     params: { matchId: 'match-1' },
-    responses: { getMatch: createTestLinkInvitation() },
+    responses: { getMatch: createTestLinkInvitation(matchFields) },
   });
 }
 
@@ -17,6 +17,12 @@ test('shows the typeable code and its expiry', async () => {
 
   expect(await screen.findByText('K7M4Q-9XW2T')).toBeOnTheScreen();
   expect(screen.getByText(/The link works until Mon 14 Jan/)).toBeOnTheScreen();
+});
+
+test('describes the link of a recorded match as a confirmation', async () => {
+  await renderScreen({ scheduledAt: '2020-01-11T09:00:00Z' });
+
+  expect(await screen.findByText(/opens it to confirm the match/)).toBeOnTheScreen();
 });
 
 test('copies the link', async () => {

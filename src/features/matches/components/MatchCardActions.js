@@ -34,14 +34,13 @@ export function MatchCardActions({ match }) {
     );
   }
   if (match.state === 'invited' && isAllowed('cancel')) {
-    const buttonProps = { variant: 'secondary', size: 'medium', isFlexible: true };
+    const buttonProps = { variant: 'secondary', size: 'medium' };
     return (
       <Row>
-        <MatchActionButton match={match} action="cancelInvitation" {...buttonProps} />
+        <MatchActionButton match={match} action="cancelInvitation" isFlexible {...buttonProps} />
         {match.inviteUrl !== null && (
           <Button
             label={t('actions.showInvite')}
-            icon="qrcode"
             onPress={() => openScreen('InviteLink')}
             {...buttonProps}
           />

@@ -5,13 +5,8 @@ import { Linking } from 'react-native';
 import { useCreateMatchCalendarLinkMutation } from '../../../api';
 import { ListGroup, ListRow } from '../../../components';
 import { useCurrentUser, useSubmit } from '../../../hooks';
-import { formatTimeRange, formatZoneLabel, getFirstName, joinDetails } from '../../../utils';
-import { isMatchPlayer, wasPlayed } from '../matchDisplay';
-
-function describeBooking({ courtName, start, end, timeZone }) {
-  const timeRange = formatTimeRange(start, end, { timeZone });
-  return joinDetails(courtName, timeRange, formatZoneLabel(start, { timeZone }));
-}
+import { getFirstName } from '../../../utils';
+import { formatCourtSlot, isMatchPlayer, wasPlayed } from '../matchDisplay';
 
 /** The note, the court, and what a player can do before the match. Renders nothing with no rows. */
 export function MatchOptions({ match }) {
@@ -38,7 +33,7 @@ export function MatchOptions({ match }) {
       icon: 'calendar-check',
       tone: 'success',
       title: t('detail.courtBooked'),
-      subtitle: describeBooking(booking),
+      subtitle: formatCourtSlot(booking),
     },
     match.inviteUrl !== null && {
       icon: 'qrcode',

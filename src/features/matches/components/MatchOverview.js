@@ -6,7 +6,7 @@ import { Card, Divider, ListRow, PlayerRow } from '../../../components';
 import { useCurrentUser } from '../../../hooks';
 import { spacing } from '../../../theme';
 import { Scoreboard } from '../../results';
-import { formatMatchLocation, getMatchStatus } from '../matchDisplay';
+import { formatMatchLocation, getMatchStatus, isInPast } from '../matchDisplay';
 import { MatchCover } from './MatchCover';
 import { OpponentAvatar } from './OpponentAvatar';
 
@@ -40,7 +40,7 @@ export function MatchOverview({ match }) {
             <ListRow
               leading={<OpponentAvatar isOpen={match.isOpen} />}
               title={t(isInvited ? 'detail.noOpponent' : 'detail.neverAccepted')}
-              subtitle={isInvited && t('detail.firstToAccept')}
+              subtitle={isInvited && !isInPast(match.scheduledAt) && t('detail.firstToAccept')}
             />
           </>
         )}

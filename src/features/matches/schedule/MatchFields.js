@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryState, SectionLabel, Segments, Skeleton, TextField } from '../../../components';
 import { MAX_NOTE_LENGTH } from '../matchLimits';
+import { includeRequestedTime } from './matchDraft';
 import { PlaceSection } from './PlaceSection';
 import { TimeSection } from './TimeSection';
 
@@ -27,7 +28,10 @@ export function MatchFields({ draft, period }) {
         <>
           <TimeSection
             control={control}
-            suggestions={suggestions}
+            suggestions={{
+              ...suggestions,
+              times: includeRequestedTime(suggestions.times, draft.requestedTime),
+            }}
             scheduledAt={draft.scheduledAt}
             period={period}
           />

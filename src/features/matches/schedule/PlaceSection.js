@@ -79,7 +79,7 @@ export function PlaceSection({ draft, lastPlace }) {
           icon="map-marker-outline"
           maxLength={MAX_PLACE_LENGTH}
           enterKeyHint="done"
-          // A typed place must not give way to a court that is free at a time chosen later.
+          // Otherwise a court that is free at a time chosen later would replace the typed place.
           onFocus={selectNoCourt}
         />
       )}

@@ -1,12 +1,19 @@
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Text } from '../../../components';
+import { Button, Text, useDiscardGuard } from '../../../components';
 import { formatDateTime, getFirstName, joinDetails } from '../../../utils';
 import { isInPast } from '../matchDisplay';
+import { useSendInvitation } from './useSendInvitation';
 
-export function SendFooter({ draft, recipient, ...buttonProps }) {
+/** Subscribes to the typed fields itself, so that a keystroke does not re-render the screen. */
+export function SendFooter({ draft, recipient }) {
   const { t } = useTranslation('matches');
-  const { suggestionsQuery, scheduledAt, court, place, isReady } = draft;
+  const { form, suggestionsQuery, scheduledAt, court, isReady } = draft;
+  const place = useWatch({ control: form.control, name: 'place' });
+  const { dirtyFields } = useFormState({ control: form.control });
+  const allowLeave = useDiscardGuard(Boolean(dirtyFields.place || dirtyFields.note));
+  const { submit, isPending } = useSendInvitation({ recipient, court, onSent: allowLeave });
   const isConfirmationRequest = recipient.kind === 'player' && isReady && isInPast(scheduledAt);
 
   function formatSummary() {
@@ -29,7 +36,8 @@ export function SendFooter({ draft, recipient, ...buttonProps }) {
         label={t(`schedule.send.${isConfirmationRequest ? 'played' : recipient.kind}`)}
         icon="send"
         isDisabled={!isReady}
-        {...buttonProps}
+        isPending={isPending}
+        onPress={form.handleSubmit(submit)}
       />
     </>
   );

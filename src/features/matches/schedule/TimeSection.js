@@ -10,7 +10,8 @@ export function TimeSection({ control, suggestions, scheduledAt, period }) {
   const { t } = useTranslation('matches');
   const { errors } = useFormState({ control, name: 'scheduledAt' });
   const timeField = useDisclosure();
-  const isCustomTime = scheduledAt !== null && !suggestions.times.includes(scheduledAt);
+  const { times } = suggestions;
+  const isCustomTime = times.length === 0 || (scheduledAt !== null && !times.includes(scheduledAt));
   const hasTimeField = timeField.isOpen || isCustomTime || Boolean(errors.scheduledAt);
 
   return (

@@ -45,10 +45,17 @@ function getSuggestedTime({ times, freeCourts, bookings }, bookingId) {
   return requestedBooking?.start ?? timeWithCourt ?? times[0];
 }
 
+/** Replaces the last of `times` with `requestedTime`, unless it is null or already listed. */
+export function includeRequestedTime(times, requestedTime) {
+  return !requestedTime || times.includes(requestedTime)
+    ? times
+    : [requestedTime, ...times.slice(0, -1)].sort();
+}
+
 /** Builds the form's values from the suggestions, which are undefined while they load. */
-export function buildSuggestedValues({ suggestions, bookingId, playedAt }) {
+export function buildSuggestedValues({ suggestions, bookingId, initialTime }) {
   return {
-    scheduledAt: playedAt ?? (suggestions && getSuggestedTime(suggestions, bookingId)) ?? null,
+    scheduledAt: initialTime ?? (suggestions && getSuggestedTime(suggestions, bookingId)) ?? null,
     courtKey: bookingId ?? ANY_COURT,
     place: suggestions?.place ?? '',
     format: suggestions?.format ?? 'bo3',
@@ -56,10 +63,8 @@ export function buildSuggestedValues({ suggestions, bookingId, playedAt }) {
   };
 }
 
-function buildPlaceFields({ court, place }) {
-  if (!court) {
-    return { place };
-  }
+/** @returns {import('../../../api/apiTypes').NewMatchCourt} */
+export function buildCourtFields(court) {
   return court.bookingId ? { bookingId: court.bookingId } : { courtId: court.courtId };
 }
 
@@ -71,6 +76,6 @@ export function buildNewMatch({ recipient, court, values: { scheduledAt, place, 
     scheduledAt,
     format,
     note,
-    ...buildPlaceFields({ court, place }),
+    ...(court ? buildCourtFields(court) : { place }),
   };
 }

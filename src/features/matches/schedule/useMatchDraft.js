@@ -43,24 +43,27 @@ function useCourts({ suggestions, scheduledAt }) {
   };
 }
 
-/** The Schedule match form. A field follows the suggestions until the user changes it. */
-export function useMatchDraft({ recipient, bookingId, period }) {
+/**
+ * The Schedule match form. A field follows the suggestions until the user changes it.
+ * `requestedTime` takes precedence over the suggested times.
+ */
+export function useMatchDraft({ recipient, bookingId, requestedTime, period }) {
   const [openedAt] = useState(Date.now);
   const suggestionsQuery = useFreshSuggestionsQuery({ opponentId: recipient.playerId, openedAt });
   const suggestions = suggestionsQuery.currentData;
-  const playedAt =
+  const initialTime =
     period === 'past'
       ? createMoment(openedAt).subtract(2, 'hours').startOf('hour').toISOString()
-      : null;
+      : requestedTime;
 
   const form = useForm({
     resolver: yupResolver(createMatchSchema(period)),
-    values: buildSuggestedValues({ suggestions, bookingId, playedAt }),
+    values: buildSuggestedValues({ suggestions, bookingId, initialTime }),
     resetOptions: { keepDirtyValues: true },
   });
-  const [scheduledAt, courtKey, place] = useWatch({
+  const [scheduledAt, courtKey] = useWatch({
     control: form.control,
-    name: ['scheduledAt', 'courtKey', 'place'],
+    name: ['scheduledAt', 'courtKey'],
   });
   const { courts, isLoadingCourts } = useCourts({ suggestions, scheduledAt });
 
@@ -68,7 +71,7 @@ export function useMatchDraft({ recipient, bookingId, period }) {
     form,
     suggestionsQuery,
     scheduledAt,
-    place,
+    requestedTime,
     courts,
     court: findSelectedCourt({ courts, courtKey, scheduledAt }),
     isReady: Boolean(suggestions && scheduledAt) && !isLoadingCourts,

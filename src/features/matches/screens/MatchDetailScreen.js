@@ -7,6 +7,7 @@ import { useOpenTab, useScreenRefresh } from '../../../hooks';
 import { CommentComposer, CommentList } from '../../comments';
 import { AddOpponentCard } from '../../friends';
 import { MatchResultSection } from '../../results';
+import { AddableCourts } from '../components/AddableCourts';
 import { AnswerButtons } from '../components/AnswerButtons';
 import { ClashWarning } from '../components/ClashWarning';
 import { MatchActionButton } from '../components/MatchActionButton';
@@ -82,6 +83,7 @@ function MatchDetail({ match }) {
       )}
       {match.clash && !isAllowed('acceptProposal') && <ClashWarning clash={match.clash} />}
       {isAllowed('accept') && <AnswerButtons match={match} />}
+      <AddableCourts match={match} />
       <AddOpponentCard match={match} />
       <MatchOptions match={match} />
       {isAllowed('cancel') && (

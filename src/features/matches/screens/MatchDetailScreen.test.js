@@ -1,14 +1,15 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createProblemResponse, renderWithProviders } from '../../../../test';
-import { createTestMatch, MARCOS } from '../../../../test/fixtures/matches';
+import { createTestCourtOption, createTestMatch, MARCOS } from '../../../../test/fixtures/matches';
+import { pressButton } from '../../../../test/userActions';
 import { MatchDetailScreen } from './MatchDetailScreen';
 
 function renderMatch(getMatch, responses) {
   return renderWithProviders(<MatchDetailScreen />, {
     params: { matchId: 'match-1' },
-    responses: { getMatch, ...responses },
+    responses: { getMatch, listAddableCourts: { items: [] }, ...responses },
   });
 }
 
@@ -16,7 +17,7 @@ test('opens the calendar URL of an upcoming match', async () => {
   const url = 'https://volea.test/calendar/token';
   await renderMatch(createTestMatch(), { createMatchCalendarLink: { url } });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Add to calendar' }));
+  await pressButton('Add to calendar');
 
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(url));
 });
@@ -24,7 +25,7 @@ test('opens the calendar URL of an upcoming match', async () => {
 test("shares the match's link", async () => {
   const { services } = await renderMatch(createTestMatch());
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   const [{ message }] = services.share.shareMessage.mock.calls[0];
   expect(message).toContain('https://volea.test/m/match-1');
@@ -40,10 +41,22 @@ test('accepts the proposal that is on screen', async () => {
   const allowedActions = ['acceptProposal', 'declineProposal'];
   const { server } = await renderMatch(createTestMatch({ proposal, allowedActions }));
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Accept change' }));
+  await pressButton('Accept change');
 
   await screen.findByText('Change accepted');
   expect(server.getRequests('acceptProposal')[0].params.proposalId).toBe('proposal-1');
+});
+
+test('books a free court for a match that has none', async () => {
+  const match = createTestMatch({ place: null });
+  const items = [createTestCourtOption({ courtId: 'court-2', start: match.scheduledAt })];
+  const { server } = await renderMatch(match, { listAddableCourts: { items } });
+
+  await pressButton(/Book a court/);
+  await pressButton('Yes, book it');
+
+  await screen.findByText('Your match has a court');
+  expect(server.getRequests('addMatchCourt')).toMatchObject([{ body: { courtId: 'court-2' } }]);
 });
 
 test('shows no place and no calendar action to a third party', async () => {

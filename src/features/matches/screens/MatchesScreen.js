@@ -12,7 +12,7 @@ export function MatchesScreen({ route, navigation }) {
   const { t } = useTranslation('matches');
   const tab = TABS.includes(route.params?.tab) ? route.params.tab : 'upcoming';
   const matchesQuery = useListMatchesInfiniteQuery({ tab });
-  const unansweredCount = useGetHomeQuery().data?.invitations.length;
+  const unansweredCount = useGetHomeQuery().data?.invitationCount;
 
   const organizeAction = {
     label: t('organize'),

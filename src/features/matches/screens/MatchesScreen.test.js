@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createPage, createProblemResponse, renderWithProviders } from '../../../../test';
 import { createTestHome } from '../../../../test/fixtures/home';
 import { createTestInvitation, createTestMatch, MARCOS } from '../../../../test/fixtures/matches';
+import { pressButton } from '../../../../test/userActions';
 import { MatchesScreen } from './MatchesScreen';
 
 function renderTab(tab, matches, responses) {
@@ -10,10 +11,6 @@ function renderTab(tab, matches, responses) {
     params: { tab },
     responses: { getHome: createTestHome(), listMatches: createPage(matches), ...responses },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('requests the matches of the selected tab', async () => {
@@ -24,6 +21,12 @@ test('requests the matches of the selected tab', async () => {
 
   await screen.findByText('Every match counts');
   expect(server.getRequests('listMatches').at(-1).query.tab).toBe('past');
+});
+
+test('shows invitationCount on the Invitations segment', async () => {
+  await renderTab('upcoming', [], { getHome: createTestHome({ invitationCount: 7 }) });
+
+  expect(await screen.findByRole('tab', { name: /^Invitations.*7/ })).toBeOnTheScreen();
 });
 
 test('accepts an invitation with one press', async () => {

@@ -38,8 +38,10 @@ export function ProposeChangeScreen({ route, navigation }) {
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(proposalSchema),
     values: { scheduledAt: match?.scheduledAt ?? null, place: match?.place ?? '' },
+    resetOptions: { keepDirtyValues: true },
   });
-  const allowLeave = useDiscardGuard(formState.isDirty);
+  const hasChanges = Boolean(formState.dirtyFields.scheduledAt || formState.dirtyFields.place);
+  const allowLeave = useDiscardGuard(hasChanges);
 
   const { submit, isPending } = useSubmit(async (body) => {
     await createProposal({ id: match.id, body }).unwrap();
@@ -56,7 +58,7 @@ export function ProposeChangeScreen({ route, navigation }) {
         <Button
           label={t('proposal.send')}
           icon="send"
-          isDisabled={!formState.isDirty}
+          isDisabled={!hasChanges}
           isPending={isPending}
           onPress={handleSubmit(submit)}
         />

@@ -6,6 +6,7 @@ import {
   createTestSuggestions,
   SUGGESTED_TIMES,
 } from '../../../../test/fixtures/matches';
+import { fillField, pressButton } from '../../../../test/userActions';
 import { ProposeChangeScreen } from './ProposeChangeScreen';
 
 function renderScreen(matchFields) {
@@ -38,8 +39,22 @@ test('proposes a suggested time with the current place', async () => {
   });
 });
 
+test('keeps a typed place when the match is updated', async () => {
+  const [scheduledAt] = SUGGESTED_TIMES;
+  const { server, socket } = await renderScreen({ scheduledAt });
+  await fillField('Where', 'Casa de Campo');
+  server.setResponse('getMatch', createTestMatch({ scheduledAt, place: null }));
+  await socket.receive('match:update', { matchId: 'match-1' });
+  await screen.findByText('Place to be agreed');
+
+  await pressButton('Send proposal');
+
+  await screen.findByText('Proposal sent');
+  expect(server.getRequests('createProposal')[0].body.place).toBe('Casa de Campo');
+});
+
 test('warns that a court booked with the match is released', async () => {
   await renderScreen({ booking: { isMadeWithMatch: true } });
 
-  expect(await screen.findByText(/It is released/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The court is then released/)).toBeOnTheScreen();
 });

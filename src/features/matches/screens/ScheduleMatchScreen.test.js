@@ -9,7 +9,7 @@ import {
   MARCOS,
   SUGGESTED_TIMES,
 } from '../../../../test/fixtures/matches';
-import { createMoment, formatDateTime } from '../../../utils';
+import { createMoment, formatDate, formatDateTime } from '../../../utils';
 import { ScheduleMatchScreen } from './ScheduleMatchScreen';
 
 const ELENA = { ...MARCOS, id: 'user-elena', displayName: 'Elena Soto' };
@@ -96,6 +96,15 @@ test('keeps a typed place when the opponent changes', async () => {
   expect(body).toMatchObject({ opponentId: ELENA.id, place: 'Casa de Campo' });
 });
 
+test('asks before discarding a typed note', async () => {
+  await renderScreen();
+  await userEvent.paste(await screen.findByLabelText('Add a note (optional)'), 'Bring balls');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('button', { name: /^Discard/ })).toBeOnTheScreen();
+});
+
 test('invites a player chosen in the name search', async () => {
   const listMatchOpponents = ({ query }) => ({ items: query.name === 'soto' ? [ELENA] : [] });
   const { sendInvitation } = await renderScreen({ params: {}, responses: { listMatchOpponents } });
@@ -171,6 +180,46 @@ test('refuses a past time for an open match beside the field', async () => {
   await pressSend();
 
   expect(await screen.findByText('Choose a time from now up to a year ahead.')).toBeOnTheScreen();
+});
+
+test('shows the date and time field when no time is suggested', async () => {
+  await renderScreen({ suggestions: { times: [] } });
+
+  expect(await screen.findByRole('button', { name: /^Other time: date/ })).toBeOnTheScreen();
+});
+
+describe('the scheduledAt parameter', () => {
+  const scheduledAt = createMoment().add(1, 'day').toISOString();
+  const params = { opponentId: MARCOS.id, scheduledAt };
+
+  test('takes precedence over a time with a free court', async () => {
+    const freeCourts = [createTestCourtOption({ courtId: 'court-2', start: SECOND_TIME })];
+    const { sendInvitation } = await renderScreen({ params, suggestions: { freeCourts } });
+
+    expect((await sendInvitation()).body.scheduledAt).toBe(scheduledAt);
+  });
+
+  test('is the selected time tile', async () => {
+    await renderScreen({ params });
+
+    const name = new RegExp(formatDate(scheduledAt));
+    expect(await screen.findByRole('radio', { name, checked: true })).toBeOnTheScreen();
+  });
+
+  test('is ignored after the opponent changes', async () => {
+    const { sendInvitation } = await renderScreen({ params });
+
+    await selectOption('Elena Soto');
+
+    expect((await sendInvitation()).body.scheduledAt).toBe(FIRST_TIME);
+  });
+
+  test('is ignored when it has passed', async () => {
+    const pastTime = createMoment().subtract(1, 'hour').toISOString();
+    const { sendInvitation } = await renderScreen({ params: { ...params, scheduledAt: pastTime } });
+
+    expect((await sendInvitation()).body.scheduledAt).toBe(FIRST_TIME);
+  });
 });
 
 describe('courts', () => {

@@ -72,7 +72,9 @@ export const PlayerCard = memo(function PlayerCard({ player }) {
         icon="tennis"
         variant="secondary"
         size="medium"
-        onPress={() => navigation.navigate('ScheduleMatch', { opponentId: id })}
+        onPress={() =>
+          navigation.navigate('ScheduleMatch', { opponentId: id, scheduledAt: nextSharedTime })
+        }
       />
     </Card>
   );
