@@ -111,5 +111,5 @@ export async function listClubFreeSlots(context, { club, from, to }) {
   }
   return freeSlots
     .filter((slot) => slot.start >= from && slot.start <= to)
-    .map((slot) => ({ ...slot, clubId, clubName, timeZone }));
+    .map((slot) => ({ clubId, clubName, timeZone, ...slot }));
 }

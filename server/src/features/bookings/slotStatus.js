@@ -9,7 +9,8 @@ const NEAREST_SLOT_COUNT = 3;
 export function listSlotUsage(court, day, timeZone) {
   if (!court.active) return [];
   return listSlots(court, day, timeZone).map((slot) => ({
-    ...slot,
+    start: slot.start,
+    end: slot.end,
     booking: court.bookings.find((booking) => doPeriodsOverlap(booking, slot)),
     closure: court.closures.find((closure) => doPeriodsOverlap(closure, slot)),
   }));

@@ -1,5 +1,5 @@
 import { runInTransaction } from '../../database/transaction.js';
-import { enqueueJob } from '../../jobs/enqueueJob.js';
+import { enqueueJobs } from '../../jobs/enqueueJob.js';
 import { addMilliseconds, DAY_MS } from '../../utils/dates.js';
 import { notifyUsers } from '../notifications/service.js';
 import {
@@ -17,10 +17,14 @@ const RECIPIENT_BATCH_SIZE = 1000;
 // Longer than a day, so that a digest also covers the digests that an outage prevented.
 const MAX_NEW_EVENT_AGE_MS = 3 * DAY_MS;
 
-function scheduleCityDigest(context, { city, day }) {
-  const runAt = calculateDigestTime({ day, timeZone: city.timeZone });
-  const jobKey = `sendEventDigest:${city.id}:${day}`;
-  return enqueueJob(context, 'sendEventDigest', { city, day }, { runAt, jobKey });
+function scheduleCityDigests(context, { cities, day, timeZone }) {
+  const runAt = calculateDigestTime({ day, timeZone });
+  const jobs = cities.map((city) => ({
+    payload: { city, day },
+    runAt,
+    jobKey: `sendEventDigest:${city.id}:${day}`,
+  }));
+  return enqueueJobs(context, 'sendEventDigest', jobs);
 }
 
 /** Enqueues the next daily digest of every city whose players can have the event in their radius. */
@@ -31,9 +35,11 @@ export async function scheduleEventDigests(context, { eventId }) {
   }
   const { lat, lon, createdAt } = event;
   const radiusKm = MAX_PLAYER_RADIUS_KM;
-  for (const city of await listCitiesWithPlayers(context.db, { lat, lon, radiusKm })) {
-    const day = calculateDigestDay({ createdAt, timeZone: city.timeZone });
-    await scheduleCityDigest(context, { city, day });
+  const nearbyCities = await listCitiesWithPlayers(context.db, { lat, lon, radiusKm });
+  for (const timeZone of new Set(nearbyCities.map((city) => city.timeZone))) {
+    const cities = nearbyCities.filter((city) => city.timeZone === timeZone);
+    const day = calculateDigestDay({ createdAt, timeZone });
+    await scheduleCityDigests(context, { cities, day, timeZone });
   }
 }
 
@@ -59,7 +65,7 @@ export async function sendEventDigest(context, { city, day }) {
   const today = getLocalDay(now, city.timeZone);
   // A job delayed past midnight would use up today's notification, so it merges into today's job.
   if (day < today) {
-    await scheduleCityDigest(context, { city, day: today });
+    await scheduleCityDigests(context, { cities: [city], day: today, timeZone: city.timeZone });
     return;
   }
   const digestAt = calculateDigestTime({ day, timeZone: city.timeZone });

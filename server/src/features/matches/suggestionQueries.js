@@ -12,18 +12,15 @@ function buildRecentMatchesSql(condition) {
   return buildPlayerMatchesSql({ condition, direction: 'DESC', limit: RECENT_MATCH_COUNT });
 }
 
+/** Selects the `scheduled_at` values of `listBusyTimes`, and takes the same bindings. */
+export const BUSY_TIMES_SQL = `SELECT scheduled_at FROM (${buildPlayerMatchesSql({
+  condition: `m.scheduled_at > :since AND m.state = ANY(:states)
+    AND (m.state = 'accepted' OR (m.state = 'invited' AND m.expires_at > :now))`,
+})}) m`;
+
 /** Lists the start times of a player's invitations and accepted matches after `since`. */
 export async function listBusyTimes(db, { userId, since, now, states }) {
-  const sql = buildPlayerMatchesSql({
-    condition: `m.scheduled_at > :since AND m.state = ANY(:states)
-      AND (m.state = 'accepted' OR (m.state = 'invited' AND m.expires_at > :now))`,
-  });
-  const rows = await queryRows(db, `SELECT scheduled_at FROM (${sql}) m`, {
-    userId,
-    since,
-    now,
-    states,
-  });
+  const rows = await queryRows(db, BUSY_TIMES_SQL, { userId, since, now, states });
   return rows.map((row) => row.scheduledAt);
 }
 

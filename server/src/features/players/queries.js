@@ -2,6 +2,7 @@ import { buildPage, decodeCursor } from '../../database/paging.js';
 import { queryRow, queryRows } from '../../database/query.js';
 import { buildRadiusBindings } from '../../utils/geo.js';
 import { NEARBY_CITIES_SQL } from '../cities/queries.js';
+import { BUSY_TIMES_SQL } from '../matches/suggestionQueries.js';
 import { buildListedUserJoin } from './playerSummary.js';
 import { buildVisibleUserCondition } from './visibility.js';
 
@@ -10,7 +11,8 @@ const FIRST_SORT_KEY = [-1, 'infinity', '00000000-0000-0000-0000-000000000000'];
 // Players have their city's coordinates, so the query reads one short index range for each nearby
 // city and level, nearest city first, and stops when the page is full.
 const buildNearbyPlayersSql = (availabilityCondition) => `
-  SELECT u.*, hits.distance_km AS sort_distance_km, hits.last_active_on
+  SELECT u.*, hits.distance_km AS sort_distance_km, hits.last_active_on,
+    (SELECT json_agg(scheduled_at) FROM (${BUSY_TIMES_SQL}) busy) AS viewer_busy_times
   FROM (
     SELECT c.distance_km, hit.last_active_on, hit.id
     FROM (
@@ -42,16 +44,18 @@ const OVERLAPPING_PLAYERS_SQL = buildNearbyPlayersSql(`
 /**
  * A page of the visible players of `levels` within `origin` (`{ lat, lon, radiusKm }`), nearest
  * first, then most recently active. `matchStartMinutes` keeps those free at one of these minutes.
+ * To save a round trip, the page also has the `busyTimes` that `busyTimeFilter` selects.
  */
 export async function listNearbyPlayers(
   db,
-  { viewerId, origin, levels, matchStartMinutes = null, cursor, limit },
+  { viewerId, origin, levels, matchStartMinutes = null, busyTimeFilter, cursor, limit },
 ) {
   const [afterKm, afterDate, afterId] =
     decodeCursor(cursor, ['number', 'date', 'uuid']) ?? FIRST_SORT_KEY;
   const sql = matchStartMinutes ? OVERLAPPING_PLAYERS_SQL : NEARBY_PLAYERS_SQL;
   const rows = await queryRows(db, sql, {
     ...buildRadiusBindings(origin),
+    ...busyTimeFilter,
     viewerId,
     levels,
     matchStartMinutes,
@@ -60,10 +64,12 @@ export async function listNearbyPlayers(
     afterId,
     rowCount: limit + 1,
   });
-  return buildPage(rows, {
+  const page = buildPage(rows, {
     limit,
     getCursorValues: (row) => [row.sortDistanceKm, row.lastActiveOn, row.id],
   });
+  const busyTimes = (rows[0]?.viewerBusyTimes ?? []).map((instant) => new Date(instant));
+  return { ...page, busyTimes };
 }
 
 /** The users row with `friendship` as the viewer sees it, or null. */

@@ -14,16 +14,9 @@ export const LEVELS_WITH_ADJACENT = {
 };
 const EMPTY_MULTIRANGE = '{}';
 
-/** What the viewer-dependent fields of a player are computed from. */
-async function loadViewerState({ db, clock }, viewer) {
-  const now = clock.now();
-  const busyTimes = await listBusyTimes(db, {
-    userId: viewer.id,
-    states: ['invited', 'accepted'],
-    since: addMilliseconds(now, -MIN_MATCH_GAP_MS),
-    now,
-  });
-  return { viewer, now, busyTimes };
+function buildBusyTimeFilter({ viewer, now }) {
+  const since = addMilliseconds(now, -MIN_MATCH_GAP_MS);
+  return { userId: viewer.id, states: ['invited', 'accepted'], since, now };
 }
 
 function toPlayerListItem(player, { viewer, now, busyTimes }) {
@@ -37,22 +30,26 @@ function toPlayerListItem(player, { viewer, now, busyTimes }) {
     count: 1,
   });
   return {
-    ...toPlayerSummary(player),
     city: player.city,
     points: player.points,
     distanceKm: hasDistance ? Math.round(calculateDistanceKm(viewer, player) * 10) / 10 : null,
     isSameCity: hasDistance && player.cityId === viewer.cityId,
     sharedBlocks,
     nextSharedTime,
+    ...toPlayerSummary(player),
   };
 }
 
-function searchByName(db, { viewer, name, cursor, limit }) {
+async function searchByName(db, { viewer, now, name, cursor, limit }) {
   const origin = viewer.cityId === null ? null : viewer;
-  return searchPlayersByName(db, { viewerId: viewer.id, name, origin, cursor, limit });
+  const [page, busyTimes] = await Promise.all([
+    searchPlayersByName(db, { viewerId: viewer.id, name, origin, cursor, limit }),
+    listBusyTimes(db, buildBusyTimeFilter({ viewer, now })),
+  ]);
+  return { ...page, busyTimes };
 }
 
-async function searchByFilters(db, { viewer, cursor, limit, ...filters }) {
+async function searchByFilters(db, { viewer, now, cursor, limit, ...filters }) {
   const { level = viewer.level, includeAdjacentLevels, km = viewer.radiusKm, overlap } = filters;
   if (viewer.cityId === null) {
     throw createProblem('LOCATION_REQUIRED');
@@ -65,6 +62,7 @@ async function searchByFilters(db, { viewer, cursor, limit, ...filters }) {
     origin: { lat: viewer.lat, lon: viewer.lon, radiusKm: Math.min(km, viewer.radiusKm) },
     levels: includeAdjacentLevels ? LEVELS_WITH_ADJACENT[level] : [level],
     matchStartMinutes: overlap ? viewer.matchStartMinutes : null,
+    busyTimeFilter: buildBusyTimeFilter({ viewer, now }),
     cursor,
     limit,
   });
@@ -73,10 +71,9 @@ async function searchByFilters(db, { viewer, cursor, limit, ...filters }) {
 /** `params` is `viewer`, the caller's users row, and the query of `GET /players`. */
 export async function listPlayers(context, params) {
   const searchPlayers = params.name?.trim() ? searchByName : searchByFilters;
-  const [{ items, nextCursor }, viewerState] = await Promise.all([
-    searchPlayers(context.db, params),
-    loadViewerState(context, params.viewer),
-  ]);
+  const now = context.clock.now();
+  const { items, nextCursor, busyTimes } = await searchPlayers(context.db, { ...params, now });
+  const viewerState = { viewer: params.viewer, now, busyTimes };
   return { items: items.map((player) => toPlayerListItem(player, viewerState)), nextCursor };
 }
 
@@ -90,8 +87,10 @@ export async function getVisibleUser({ db }, { userId, viewerId }) {
 
 export async function getPlayer(context, { playerId, viewer }) {
   const player = await getVisibleUser(context, { userId: playerId, viewerId: viewer.id });
+  const now = context.clock.now();
+  const busyTimes = await listBusyTimes(context.db, buildBusyTimeFilter({ viewer, now }));
   return {
-    ...toPlayerListItem(player, await loadViewerState(context, viewer)),
+    ...toPlayerListItem(player, { viewer, now, busyTimes }),
     description: player.description,
     racquet: player.racquet,
     surface: player.surface,

@@ -4,8 +4,8 @@ import { calculateDistanceKm } from '../../utils/geo.js';
 import { toPlayerSummary } from '../players/playerSummary.js';
 import {
   calculateRank,
-  calculateStanding,
-  listScopePlayers,
+  getRankingPage,
+  listPrecedingPlayers,
   updatePlayerTotals,
 } from './queries.js';
 
@@ -20,33 +20,31 @@ function hasEqualTotals(player, otherPlayer) {
 }
 
 function toRankingEntry(player, rank) {
-  return { ...toPlayerSummary(player), rank, points: player.points, winCount: player.winCount };
+  return { rank, points: player.points, winCount: player.winCount, ...toPlayerSummary(player) };
 }
 
 /** Returns the sort key after which a page has the viewer near its top, or null for the first. */
 async function findSortKeyBeforeViewer({ db }, { viewer, scope, limit }) {
   const precedingRowCount = Math.min(PRECEDING_ROW_COUNT, limit - 1);
-  const players = await listScopePlayers(db, {
+  const players = await listPrecedingPlayers(db, {
     viewer,
     scope,
     after: getSortKey(viewer),
     rowCount: precedingRowCount + 1,
-    isAscending: true,
   });
   return players.length > precedingRowCount ? getSortKey(players.at(-1)) : null;
 }
 
-async function listRankingEntries({ db }, { viewer, scope, after, rowCount }) {
-  const players = await listScopePlayers(db, { viewer, scope, after, rowCount });
+function toRankingEntries({ players, firstStanding }) {
   const findFirstTiedIndex = (player) =>
     players.findIndex((other) => hasEqualTotals(player, other));
-  if (after === null || players.length === 0) {
+  if (firstStanding === null) {
     return players.map((player) => toRankingEntry(player, findFirstTiedIndex(player) + 1));
   }
 
   // The page may start among tied players. Every later rank continues from the last of them.
   const [firstPlayer] = players;
-  const { rank, tiedCount } = await calculateStanding(db, { player: firstPlayer, viewer, scope });
+  const { rank, tiedCount } = firstStanding;
   const earlierTiedCount =
     tiedCount - players.filter((other) => hasEqualTotals(firstPlayer, other)).length;
   return players.map((player) => {
@@ -55,8 +53,7 @@ async function listRankingEntries({ db }, { viewer, scope, after, rowCount }) {
   });
 }
 
-async function getViewerEntry({ db }, { viewer, scope }) {
-  const { rank, nextTotal } = await calculateStanding(db, { player: viewer, viewer, scope });
+function toViewerEntry(viewer, { viewerRank: rank, nextTotal }) {
   return {
     ...toRankingEntry(viewer, rank),
     nextRank: nextTotal && rank - nextTotal.playerCount,
@@ -73,14 +70,11 @@ export async function listRanking(context, { viewer, scope, start, cursor, limit
       ? await findSortKeyBeforeViewer(context, { viewer, scope, limit })
       : decodeCursor(cursor, ['integer', 'integer', 'uuid']);
 
-  const [entries, currentPlayer] = await Promise.all([
-    listRankingEntries(context, { viewer, scope, after, rowCount: limit + 1 }),
-    getViewerEntry(context, { viewer, scope }),
-  ]);
+  const page = await getRankingPage(context.db, { viewer, scope, after, rowCount: limit + 1 });
   return {
-    ...buildPage(entries, { limit, getCursorValues: getSortKey }),
+    ...buildPage(toRankingEntries(page), { limit, getCursorValues: getSortKey }),
     isFirstPage: after === null,
-    currentPlayer,
+    currentPlayer: toViewerEntry(viewer, page),
   };
 }
 
