@@ -12,7 +12,6 @@ import {
   fetchPoints,
   OPPONENT_WIN,
   requestDispute,
-  requestEdit,
   requestSubmission,
 } from '../support/resultFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
