@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import { Card, Column, Text } from '../../../components';
 import { createStyles, useTheme } from '../../../theme';
@@ -19,8 +19,9 @@ export function InviteCodeCard({ url, code, caption }) {
         <QRCode
           value={url}
           size={QR_CODE_SIZE}
-          color={colors.qrForeground}
-          backgroundColor={colors.qrBackground}
+          level="M"
+          fgColor={colors.qrForeground}
+          bgColor={colors.qrBackground}
         />
       </View>
       <Column gap="none" align="center">
