@@ -84,7 +84,7 @@ components:
       additionalProperties: false
       required: [rowNumber, userId]
       properties:
-        rowNumber: { type: integer }
+        rowNumber: { type: integer, minimum: 1, maximum: 10000000 }
         userId: { type: string, format: uuid, nullable: true }
     MemberImportRow:
       type: object

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import querystring from 'node:querystring';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
@@ -7,6 +8,8 @@ import { isDate, isInstant, isStorableText, isTimeZone, isUuid } from '../utils/
 const MAX_BODY_BYTES = 100 * 1024;
 export const MAX_LARGE_BODY_BYTES = 2 * 1024 * 1024;
 const MAX_NESTING_DEPTH = 10;
+// PostgreSQL raises an error when float arithmetic underflows, as in radians(5e-324).
+const MIN_MAGNITUDE = 1e-100;
 
 /** Express query parser. An empty parameter, as from a cleared search field, reads as absent. */
 export function parseQuery(queryString) {
@@ -31,6 +34,10 @@ function assertStorable(value, depth = 0) {
   if (typeof value === 'number' && !Number.isFinite(value)) {
     throw createProblem('VALIDATION_FAILED', { detail: 'Numbers must be finite' });
   }
+  if (typeof value === 'number' && value !== 0 && Math.abs(value) < MIN_MAGNITUDE) {
+    const detail = `Numbers must be 0 or have a magnitude of at least ${MIN_MAGNITUDE}`;
+    throw createProblem('VALIDATION_FAILED', { detail });
+  }
   if (typeof value !== 'object' || value === null) {
     return;
   }
@@ -44,7 +51,16 @@ function assertStorable(value, depth = 0) {
   }
 }
 
+function isUtf8Url(url) {
+  const escapeSequences = url.match(/(%[0-9a-f]{2})+/gi) ?? [];
+  return escapeSequences.every((text) => isUtf8(Buffer.from(text.replaceAll('%', ''), 'hex')));
+}
+
 function rejectUnstorableInput(request, _response, next) {
+  // The query parser would replace invalid bytes with U+FFFD.
+  if (!isUtf8Url(request.url)) {
+    throw createProblem('VALIDATION_FAILED', { detail: 'The URL must be percent-encoded UTF-8' });
+  }
   assertStorable(request.openapi.pathParams);
   assertStorable(request.query);
   assertStorable(request.body);
