@@ -11,17 +11,19 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CONNECTION_SWEEP_MS = 100;
 // Longer than the usual 60 s idle timeout of a proxy, which must be the side that closes first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// Fits the longest URL that the API allows. Beyond it, Node.js answers 431 with no body.
+const MAX_HEADER_BYTES = 32 * 1024;
 
 /** Wires the database, sockets and routes to the dependencies that an entry point passes in. */
 export function createServer({ createPushGateway, middleware, ...dependencies }) {
   const { config, clock, logger } = dependencies;
-  const db = createDatabase(config);
+  const db = createDatabase(config, logger);
   const realtime = createRealtime({ config, db, clock, logger });
   const pushGateway = createPushGateway({ realtime, logger });
   const context = { features, ...dependencies, db, realtime, pushGateway };
 
   const httpServer = http.createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, maxHeaderSize: MAX_HEADER_BYTES },
     createApp(context, middleware),
   );
   realtime.attach(httpServer);

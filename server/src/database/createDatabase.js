@@ -3,6 +3,8 @@ import pg from 'pg';
 import { memoize } from '../utils/memoize.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
+// The system's default of 2 hours would leave a connection to a vanished host open that long.
+export const KEEP_ALIVE_DELAY_MS = 10_000;
 const ACQUIRE_TIMEOUT_MS = 10_000;
 
 const SESSION_SETTINGS = [
@@ -43,19 +45,29 @@ function convertResponse(response) {
   return Array.isArray(response) ? response.map(convertRow) : convertRow(response);
 }
 
-/** A knex instance whose identifiers and rows are camelCase in JavaScript. */
-export function createDatabase({ databaseUrl, databasePoolSize }) {
+function createKnexLog(logger) {
+  const warn = (message) => logger.warn(message);
+  return { warn, deprecate: warn, error: (message) => logger.error(message) };
+}
+
+/**
+ * A knex instance whose identifiers and rows are camelCase in JavaScript. With no `logger`, knex
+ * prints its warnings as plain text.
+ */
+export function createDatabase({ databaseUrl, databasePoolSize }, logger) {
   return knex({
     client: 'pg',
     connection: {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
       options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
       types,
     },
     pool: { min: 0, max: databasePoolSize },
     acquireConnectionTimeout: ACQUIRE_TIMEOUT_MS,
+    log: logger && createKnexLog(logger),
     // Keeps bound values out of error messages, and so out of the logs.
     compileSqlOnError: false,
     wrapIdentifier: (identifier, quoteIdentifier) => quoteIdentifier(toSnakeCase(identifier)),

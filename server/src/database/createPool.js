@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { CONNECTION_TIMEOUT_MS } from './createDatabase.js';
+import { CONNECTION_TIMEOUT_MS, KEEP_ALIVE_DELAY_MS } from './createDatabase.js';
 
 /** A node-postgres pool, for the libraries that cannot use knex. */
 export function createPool({ config, logger }, { size }) {
@@ -7,6 +7,7 @@ export function createPool({ config, logger }, { size }) {
     connectionString: config.databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     max: size,
   });
   const logError = (error) => logger.warn({ err: error }, 'Database connection lost');

@@ -1,30 +1,18 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { createPool } from '../database/createPool.js';
+import { createAdapterPool } from './adapterPool.js';
 import { getUserRoom } from './rooms.js';
 import { authenticateSocket, handleConnection } from './socketHandlers.js';
 
-const ADAPTER_POOL_SIZE = 3;
 const MAX_CLIENT_MESSAGE_BYTES = 4096;
-
-// The adapter replaces a dropped LISTEN connection without releasing it, which would fill the pool.
-function releaseDroppedClients(pool) {
-  const acquiredClients = new Set();
-  pool.on('acquire', (client) => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
-  pool.on('connect', (client) =>
-    client.on('end', () => {
-      if (acquiredClients.has(client)) {
-        client.release(true);
-      }
-    }),
-  );
-}
 
 /** Socket.IO, with rooms that span every server process on the database. */
 export function createRealtime(context) {
-  const pool = createPool(context, { size: ADAPTER_POOL_SIZE });
-  releaseDroppedClients(pool);
+  const pool = createAdapterPool(context, {
+    // The events and sign-outs of other processes were lost meanwhile. A client whose transport
+    // closes authenticates again and reloads its data.
+    onReconnect: () => io.of('/').sockets.forEach((socket) => socket.conn.close()),
+  });
 
   const io = new Server({
     serveClient: false,

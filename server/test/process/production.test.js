@@ -6,6 +6,7 @@ import { getDatabaseName, runWithMaintenanceClient } from '../../dev/databases.j
 import { connectClient } from '../../src/database/connectClient.js';
 import { enqueueJob } from '../../src/jobs/enqueueJob.js';
 import { getUserRoom } from '../../src/realtime/rooms.js';
+import { waitForBlockedQuery } from '../support/faultFixtures.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTestUser } from '../support/userFixtures.js';
@@ -44,19 +45,15 @@ function runWithDatabaseDown(run) {
 async function waitForEventAcrossProcesses() {
   const user = await createTestUser(server);
   const events = [];
-  (await server.connectSocket(user)).onAny((event) => events.push(event));
+  const socket = await server.connectSocket(user);
+  // A process closes its sockets when it recovers from an outage.
+  socket.io.reconnection(true).reconnectionDelay(50);
+  socket.onAny((event) => events.push(event));
   const params = { rooms: [getUserRoom(user.id)], event: 'update' };
   return waitUntil(async () => {
     await enqueueJob(server.context, 'callRealtime', { method: 'emit', params });
     return events[0];
   });
-}
-
-function waitForBlockedQuery() {
-  const datname = getDatabaseName(server.context.config.databaseUrl);
-  return waitUntil(() =>
-    server.db('pgStatActivity').where({ datname, waitEventType: 'Lock' }).first(),
-  );
 }
 
 /** Starts a job that deletes one row, and returns the connection whose lock blocks it. */
@@ -65,7 +62,7 @@ async function startBlockedJob() {
   const lockHolder = await connectClient(server.context.config.databaseUrl);
   await lockHolder.query('BEGIN; LOCK TABLE rate_limits');
   await enqueueJob(server.context, 'deleteExpiredRateLimits', {}, { jobKey: 'blocked' });
-  await waitForBlockedQuery();
+  await waitForBlockedQuery(server);
   return lockHolder;
 }
 
@@ -139,7 +136,7 @@ test('finishes an open request on SIGTERM and exits with code 0', async () => {
     .auth(user.token, { type: 'bearer' })
     .send({ radiusKm: 50 })
     .then(({ status }) => status);
-  await waitForBlockedQuery();
+  await waitForBlockedQuery(server);
 
   const exitCode = production.stop('SIGTERM');
   await once(socket, 'disconnect');
