@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import net from 'node:net';
 import { fileURLToPath } from 'node:url';
+import supertest from 'supertest';
 import { waitUntil } from './waitUntil.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url));
@@ -38,6 +39,8 @@ export async function startServerProcess({ databaseUrl, entryPath = 'src/index.j
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: url,
     PORT: port,
+    // Three test files run at once within PostgreSQL's default of 100 connections.
+    DATABASE_POOL_SIZE: 4,
     ...environment,
   });
   await waitUntil(
@@ -51,6 +54,7 @@ export async function startServerProcess({ databaseUrl, entryPath = 'src/index.j
   );
   return {
     url,
+    requestAs: ({ token }) => supertest.agent(url).auth(token, { type: 'bearer' }),
     /** Returns what the process has printed since the previous call. */
     drainOutput() {
       const { output } = script;

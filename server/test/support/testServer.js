@@ -22,7 +22,7 @@ const TEST_ENVIRONMENT = {
   WRITE_RATE_LIMIT_PER_MINUTE: '100000',
 };
 
-class TestServer {
+export class TestServer {
   clock = createFakeClock();
   /** `{ userId, type, payload }` of each push. */
   pushes = [];
@@ -34,7 +34,7 @@ class TestServer {
   #cleanDatabase;
 
   async start(environment) {
-    const DATABASE_URL = await createTestDatabase();
+    const DATABASE_URL = environment?.DATABASE_URL ?? (await createTestDatabase());
     const apiSpec = joinOpenApiFragments();
     const config = loadConfig({ ...TEST_ENVIRONMENT, ...environment, DATABASE_URL });
     this.#server = createServer({
