@@ -63,7 +63,10 @@ async function createMatchFixtures(server, { user, friend }) {
   const sentToUser = { creator: friend, opponent: user };
   await createValidatedMatch(server, sentByUser);
   await sendInvitation(server, { creator: friend, isOpen: true });
-  const match = await createTestMatch(server.context, sentByUser);
+  const match = await createTestMatch(server.context, {
+    ...sentByUser,
+    scheduledAt: getMadridInstant('14:00'),
+  });
   return {
     match,
     comment: await createTestComment(server, { user, match }),

@@ -53,6 +53,8 @@ export function buildMatchInputs(fixtures) {
       { isOpen: true, scheduledAt: SATURDAY_10_00 },
     ].map((fields) => ({ body: { format: 'bo3', ...fields } })),
     listMatchCourts: { query: { scheduledAt: SATURDAY_10_00 } },
+    listAddableCourts: { path },
+    addMatchCourt: { path, body: { courtId: court.id } },
     getMatch: { path },
     acceptMatch: invitationInput,
     declineMatch: invitationInput,
