@@ -4875,6 +4875,8 @@ components:
       properties:
         rowNumber:
           type: integer
+          minimum: 1
+          maximum: 10000000
         userId:
           type: string
           format: uuid

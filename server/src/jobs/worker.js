@@ -60,7 +60,10 @@ async function runUntilStopped(context, signal) {
   const logError = (error) => context.logger.error({ err: error }, 'Job runner failed');
   try {
     const runner = await startRunner(context, pgPool);
-    const abortListener = addAbortListener(signal, () => runner.stop().catch(logError));
+    const stopRunner = () => runner.stop().catch(logError);
+    // The failed query may have locked a job. The next runner has a new id, and so unlocks it.
+    runner.events.once('worker:getJob:error', stopRunner);
+    const abortListener = addAbortListener(signal, stopRunner);
     await runner.promise.finally(() => abortListener[Symbol.dispose]());
   } catch (error) {
     logError(error);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, before, describe, test } from 'node:test';
 import supertest from 'supertest';
 import { CONNECTION_TIMEOUT_MS } from '../../src/database/createDatabase.js';
+import { enqueueJob } from '../../src/jobs/enqueueJob.js';
 import { publishEvent } from '../../src/realtime/publishEvent.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import {
@@ -11,6 +12,7 @@ import {
   createCourtInvitationParams,
   runWithTableLocked,
   waitForBlockedQuery,
+  waitForDueJobs,
 } from '../support/faultFixtures.js';
 import { requestInvitation } from '../support/matchFixtures.js';
 import { createValidRequests } from '../support/operations/validRequests.js';
@@ -43,7 +45,10 @@ describe('a process whose database connections are reset', () => {
     production = await startServerProcess({ databaseUrl: proxy.databaseUrl });
   });
 
-  afterEach(() => retryWhileUnavailable(requestHealth));
+  afterEach(async () => {
+    await retryWhileUnavailable(requestHealth);
+    await waitForDueJobs(server);
+  });
 
   after(async () => {
     await production.stop();
@@ -75,15 +80,26 @@ describe('a process whose database connections are reset', () => {
     assert.deepEqual(await recorder.waitForPayloads('update'), [{}]);
   });
 
-  test('logs only JSON lines', async () => {
+  test('runs a job that it locked with a query whose result was lost', async () => {
+    await runWithTableLocked(server, 'graphile_worker._private_jobs', async (db) => {
+      await enqueueJob({ db }, 'deleteExpiredRateLimits', {});
+      await waitForBlockedQuery(server);
+      proxy.resetConnections();
+    });
+
+    assert.ok(await waitForDueJobs(server));
+  });
+
+  test('writes only JSON lines to standard output', async () => {
+    let output = '';
+    production.stdout.on('data', (chunk) => {
+      output += chunk;
+    });
+
     await proxy.runOffline(() => requestHealth().expect(503));
 
-    const lines = production.drainOutput().trim().split('\n');
-
-    assert.deepEqual(
-      lines.filter((line) => !line.startsWith('{')),
-      [],
-    );
+    await waitUntil(() => output.includes('temporarily unavailable'));
+    assert.doesNotMatch(output, /\n[^{]/);
   });
 
   test('answers every operation with 503, and waits for no timeout', async () => {

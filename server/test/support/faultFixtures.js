@@ -56,11 +56,11 @@ export function waitForBlockedQuery({ db, context }) {
   return waitUntil(() => db('pgStatActivity').where({ datname, waitEventType: 'Lock' }).first());
 }
 
-/** Calls `run` while every query on `tableName` blocks. */
+/** Calls `run` with a transaction that blocks every other query on `tableName`. */
 export function runWithTableLocked({ db }, tableName, run) {
   return db.transaction(async (transaction) => {
     await transaction.raw('LOCK TABLE ??', [tableName]);
-    return run();
+    return run(transaction);
   });
 }
 

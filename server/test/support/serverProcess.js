@@ -54,6 +54,7 @@ export async function startServerProcess({ databaseUrl, entryPath = 'src/index.j
   );
   return {
     url,
+    stdout: script.child.stdout,
     requestAs: ({ token }) => supertest.agent(url).auth(token, { type: 'bearer' }),
     /** Returns what the process has printed since the previous call. */
     drainOutput() {
