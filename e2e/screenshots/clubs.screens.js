@@ -2,6 +2,8 @@ import { defineScreens } from '../support/defineScreens';
 
 const QUERY_STATES = ['loading', 'error', 'offline'];
 
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+
 const PASTED_LIST = `Nº socio;Apellidos;Nombre
 0012;Muñoz Peña;Álvaro
 0013;Ortega Lara;Javier
@@ -144,6 +146,7 @@ defineScreens([
   defineAdminScreen('members-invite', '/invite'),
   defineAdminScreen('members-list', '/members', { states: QUERY_STATES }),
   defineAdminScreen('members-invited', '/members?segment=invited'),
+  defineAdminScreen('members-no-invitations', '/members?segment=invited', { login: 'demo-31' }),
   defineAdminScreen('members-requests', '/members?segment=requests'),
   defineAdminScreen('members-no-requests', '/members?segment=requests', { login: 'demo-31' }),
   {
@@ -169,9 +172,15 @@ defineScreens([
     login: 'admin',
     path: createItemPathResolver('invitations', 'pilar'),
   },
+  {
+    name: 'members-invitation-expired',
+    login: 'admin',
+    path: createItemPathResolver('invitations', '0088'),
+  },
+  defineAdminScreen('members-invitation-closed', `/invitations/${UNKNOWN_ID}`),
   defineAdminScreen('members-import', '/import'),
   defineAdminScreen('members-import-refused', '/import', {
-    prepare: (context) => previewList(context, 'Ana;Soler\nTomás;Rey'),
+    prepare: (context) => previewList(context, 'Nombre;Apellidos;\nAna;Soler;Paz'),
   }),
   defineAdminScreen('members-import-preview', '/import', {
     prepare: async (context) => {

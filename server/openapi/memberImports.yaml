@@ -7,7 +7,7 @@ paths:
         The list is a CSV or .xlsx file, or pasted text, of at most 2 MB, 20 MB unpacked and 5,000
         rows. Errors: MEMBER_LIST_TOO_LARGE, MEMBER_LIST_TOO_MANY_ROWS, MEMBER_LIST_UNSUPPORTED,
         MEMBER_LIST_EMPTY, MEMBER_LIST_UNCLOSED_QUOTE (with rowNumber), MEMBER_LIST_NO_NAME_COLUMN,
-        MEMBER_LIST_REPEATED_COLUMN (with heading).
+        MEMBER_LIST_PARTIAL_NAMES and MEMBER_LIST_REPEATED_COLUMN (with heading).
       tags: []
       parameters:
         - $ref: '#/components/parameters/Id'

@@ -66,7 +66,7 @@ paths:
     patch:
       operationId: updateMember
       summary: Set or clear a member number (admin)
-      description: 'Errors: MEMBER_NUMBER_TAKEN.'
+      description: 'Errors: MEMBER_NUMBER_TAKEN, MEMBER_NUMBER_INVITED.'
       tags: [Members, Clubs]
       parameters:
         - $ref: '#/components/parameters/Id'

@@ -10,6 +10,7 @@ export const clubProblems = {
   MEMBER_IS_ADMIN: { status: 409, title: 'An admin stays a member until the rights are revoked' },
   PLAYER_LEFT_CLUB: { status: 409, title: 'A player who left rejoins only by their own action' },
   MEMBER_NUMBER_TAKEN: { status: 409, title: 'Another member has this member number' },
+  MEMBER_NUMBER_INVITED: { status: 409, title: 'A pending invitation has this member number' },
   ALREADY_MEMBER: { status: 409, title: 'A member has this name or member number' },
   ALREADY_INVITED: { status: 409, title: 'A pending invitation has this name or member number' },
   CLUB_INVITE_NOT_FOUND: { status: 404, title: 'No club or club invitation has this code' },
@@ -26,6 +27,7 @@ export const clubProblems = {
   MEMBER_LIST_EMPTY: { status: 422, title: 'The member list has no rows' },
   MEMBER_LIST_UNCLOSED_QUOTE: { status: 422, title: 'The member list has an unclosed quote' },
   MEMBER_LIST_NO_NAME_COLUMN: { status: 422, title: 'The member list has no name column' },
+  MEMBER_LIST_PARTIAL_NAMES: { status: 422, title: 'An unknown column may hold part of each name' },
   MEMBER_LIST_REPEATED_COLUMN: { status: 422, title: 'The member list repeats a name column' },
   INVALID_IMPORT_SELECTION: {
     status: 409,

@@ -146,6 +146,15 @@ test('returns 409 MEMBER_NUMBER_TAKEN for the number of another member', async (
   assert.equal(body.code, 'MEMBER_NUMBER_TAKEN');
 });
 
+test('returns 409 MEMBER_NUMBER_INVITED for the number of a pending invitation', async () => {
+  await createTestInvitation(server, { club, name: 'Ana Gil', memberNumber: '007' });
+  const { body } = await adminAgent
+    .patch(`/clubs/${club.id}/members/${club.admin.id}`)
+    .send({ memberNumber: '7' })
+    .expect(409);
+  assert.equal(body.code, 'MEMBER_NUMBER_INVITED');
+});
+
 test('the export has a byte order mark, members and pending invitations', async () => {
   await createMember('Anita', { listedName: 'Ana Ibáñez', memberNumber: '0047' });
   const { inviteUrl } = await createTestInvitation(server, { club, name: 'Eva Paz' });

@@ -51,6 +51,15 @@ for (const [format, text] of Object.entries({
     'Socios, enero\nNombre;Nº\nAna Gil Paz;012\nTomás Rey;47',
   'a title that is also a heading': 'Socios\nNombre,Socio\nAna Gil Paz,012\nTomás Rey,47',
   'two surname columns': 'Nombre;1er apellido;2º apellido;Carnet\nAna;Gil;Paz;012\nTomás;Rey;;47',
+  'ordinals with a full stop':
+    'Nombre;1.er apellido;2.º apellido;N.º socio\nAna;Gil;Paz;012\nTomás;Rey;;47',
+  'paternal and maternal surnames':
+    'Apellido paterno;Apellido materno;Nombre;ID\nGil;Paz;Ana;012\nRey;;Tomás;47',
+  'abbreviated headings': 'NOMBRE;APE1;APE2;NUMSOCIO\nAna;Gil;Paz;012\nTomás;Rey;;47',
+  'two adjacent surname headings': 'Nombre;Apellido;Apellido;ID\nAna;Gil;Paz;012\nTomás;Rey;;47',
+  'Catalan headings': 'Nom;Primer cognom;Segon cognom;Núm. soci\nAna;Gil;Paz;012\nTomás;Rey;;47',
+  'British headings': 'Christian Name,Second Name,Mem No\nAna,Gil Paz,012\nTomás,Rey,47',
+  'a title above a "Socio" heading': 'Club de Tenis Sur\nSocio;Nº\nAna Gil Paz;012\nTomás Rey;47',
   'snake_case headings': 'last_name,first_name,member_no\nGil Paz,Ana,012\nRey,Tomás,47',
   'unquoted commas between semicolons':
     'Apellidos, nombre;Nº socio\nGil Paz, Ana;012\nRey, Tomás;47',
@@ -68,6 +77,14 @@ for (const [format, text] of Object.entries({
 for (const [format, text] of Object.entries({
   '"Surname, Name" lines': 'Gil Paz, Ana\nRey, Tomás',
   'list markers': 'Lista de socios:\n1. Ana Gil Paz\n- Tomás Rey',
+  'an introduction above numbered lines': 'Hola a todos\n1. Ana Gil Paz\n2 Tomás Rey',
+  'unused numbered lines': '1º Ana Gil Paz\n2.- Tomás Rey\n3.\n4.',
+  'emoji and bold marks': '1️⃣ *Ana Gil Paz* ✅\n🎾 Tomás Rey 👍🏽',
+  'contact details after the names': 'Ana Gil Paz - +34 600 111 222\nTomás Rey <tomas@example.com>',
+  'placeholders for numbers': 'Nombre;Nº socio\nAna Gil Paz;-\nTomás Rey;pendiente',
+  'phone numbers under "Number"': 'Name,Number\nAna Gil Paz,07700 900123\nTomás Rey,07700 900124',
+  'a shared fee under "Membership"': 'Name,Membership\nAna Gil Paz,£120\nTomás Rey,£120',
+  'a shared birth year and no header': 'Ana Gil Paz\t1985\nTomás Rey\t1985',
   'separator lines': '-----\nAna Gil Paz\nTomás Rey\n-----',
   'a row counter column': 'Nº,Nombre\n1,Ana Gil Paz\n2,Tomás Rey',
   'a phone column and no header': 'Ana Gil Paz;600111222\nTomás Rey;600333444',
@@ -77,6 +94,21 @@ for (const [format, text] of Object.entries({
     assert.deepEqual(await readPeople({ text }), removeNumbers(NUMBERED_PEOPLE));
   });
 }
+
+test('reads a member number at the start of every line', async () => {
+  const text = '0012 Álvaro Muñoz Peña\n0047 - María José Ibáñez';
+  assert.deepEqual(await readPeople({ text }), SAMPLE_PEOPLE.slice(0, 2));
+});
+
+test('does not take a decorated first item for an introduction', async () => {
+  const { entries } = await readMemberList({ text: '1. *Ana Gil*\n2. Tomás Rey\n3. Eva Paz' });
+  assert.equal(entries[0].listedName, 'Ana Gil');
+});
+
+test('keeps a number column in which one person is listed twice', async () => {
+  const { mapping } = await readMemberList({ text: 'Name,No\nTomás Rey,47\nTOMAS REY,47' });
+  assert.equal(mapping.numberColumn, 1);
+});
 
 const WORKBOOK_ROWS = [
   { A1: 'Socios 2030' },
@@ -119,6 +151,16 @@ for (const [cause, row] of Object.entries({
   });
 }
 
+test('marks a couple in one row as severalNames', async () => {
+  const { entries } = await readMemberList({ text: 'John & Jane Smith' });
+  assert.equal(entries[0].cause, 'severalNames');
+});
+
+test('marks a section title as invalidName', async () => {
+  const { entries } = await readMemberList({ text: 'Ana Gil\nINFANTILES\nEva Paz' });
+  assert.equal(entries[1].cause, 'invalidName');
+});
+
 test('accepts exactly 5,000 rows below a header', async () => {
   const { entries } = await readMemberList({ text: `Name\n${'Ana Gil\n'.repeat(5000)}` });
   assert.equal(entries.length, 5000);
@@ -131,6 +173,12 @@ for (const [description, source, code] of [
   ['two text columns with no header', { text: 'Ana\tGil\nEva\tPaz' }, 'MEMBER_LIST_NO_NAME_COLUMN'],
   ['only a number column', { text: 'Member No.\n12\n47' }, 'MEMBER_LIST_NO_NAME_COLUMN'],
   ['two name columns', { text: 'Name,Nombre\nAna Gil,Eva Paz' }, 'MEMBER_LIST_REPEATED_COLUMN'],
+  ['a merged heading', { text: 'Nombre;Apellidos;\nAna;Gil;Paz' }, 'MEMBER_LIST_PARTIAL_NAMES'],
+  [
+    'an unknown first name heading',
+    { text: 'Known as,Surname\nJo,Hill' },
+    'MEMBER_LIST_PARTIAL_NAMES',
+  ],
   ['an unclosed quote', { text: 'Name\n"Ana Gil\nEva Paz' }, 'MEMBER_LIST_UNCLOSED_QUOTE'],
   [
     'a binary file',

@@ -1,64 +1,25 @@
 import { createProblem } from '../../problems/index.js';
-import { findHeader, getHeadingKind } from './headings.js';
+import { getHeadingKind } from './headings.js';
+import { isNameLike } from './nameCells.js';
+import { hasDigit, hasMemberNumbers } from './numberColumn.js';
+import { isMostly, listFilledCells } from './tableRows.js';
 
-const TITLE_PATTERN =
-  /^#|:$|\b(lista|listado|socios|miembros|jugadores|alumnos|members|member list|players|roster)\b/i;
 const SHORT_NUMBER_PATTERN = /^[a-z]{0,3}-?\d{1,6}$/i;
+const SINGLE_WORD_PATTERN = /^\p{L}+$/u;
 
-export function isNameLike(cell) {
-  return /\p{L}.*\p{L}/u.test(cell) && !/\S@\S|:\/\//.test(cell);
-}
-
-function listFilledCells(rows, columnIndex) {
-  return rows.map(({ cells }) => cells[columnIndex]).filter(Boolean);
-}
-
-function isMostly(cells, predicate) {
-  return cells.filter(predicate).length > cells.length / 2;
-}
-
-function hasDigit(cell) {
-  return /\d/.test(cell);
-}
-
-/** 1, 2, 3… counts the rows. It changes with the next list, so it identifies nobody. */
-function isRowCounter(cells) {
-  return cells.every((cell, index) => cell === String(index + 1));
-}
-
-function mapHeadedColumns(headings, rows) {
-  const kinds = headings.map((heading, columnIndex) => {
-    const kind = getHeadingKind(heading);
+/** Returns the kind of each column: null when it is empty or its heading is unknown. */
+function listColumnKinds(headings, rows) {
+  const headingKinds = headings.map(getHeadingKind);
+  return headingKinds.map((kind, columnIndex) => {
     const cells = listFilledCells(rows, columnIndex);
     if (cells.length === 0) {
       return null;
     }
-    if (kind === 'person' && !isMostly(cells, isNameLike)) {
-      return isMostly(cells, hasDigit) ? 'memberNumber' : null;
+    if (kind === 'surname' && headingKinds[columnIndex - 1] === 'surname') {
+      return 'secondSurname';
     }
-    if (kind === 'number' && (!isMostly(cells, hasDigit) || isRowCounter(cells))) {
-      return null;
-    }
-    return kind;
+    return kind === 'person' && !isMostly(cells, isNameLike) ? 'number' : kind;
   });
-
-  function findNameColumn(kind) {
-    const columnIndex = kinds.indexOf(kind);
-    if (columnIndex !== kinds.lastIndexOf(kind)) {
-      const heading = headings[columnIndex];
-      throw createProblem('MEMBER_LIST_REPEATED_COLUMN', {
-        detail: `more than one column has the heading "${heading}" or an equivalent`,
-        heading,
-      });
-    }
-    return columnIndex;
-  }
-
-  const numberKind = ['memberNumber', 'number'].find((kind) => kinds.includes(kind));
-  return {
-    nameColumns: chooseNameKinds(kinds).map(findNameColumn),
-    numberColumn: numberKind ? kinds.indexOf(numberKind) : null,
-  };
 }
 
 /** Returns the kinds of the columns that, joined in this order, give a full name. */
@@ -71,6 +32,62 @@ function chooseNameKinds(kinds) {
   return [firstKind, 'middleName', 'surname', 'secondSurname'].filter((kind) =>
     kinds.includes(kind),
   );
+}
+
+function findOnlyColumn({ headings, kinds, kind }) {
+  const columnIndex = kinds.indexOf(kind);
+  if (columnIndex !== kinds.lastIndexOf(kind)) {
+    const heading = headings[columnIndex];
+    throw createProblem('MEMBER_LIST_REPEATED_COLUMN', {
+      detail: `more than one column has the heading "${heading}" or an equivalent`,
+      heading,
+    });
+  }
+  return columnIndex;
+}
+
+/**
+ * Throws when a text column beside the name columns may hold the rest of each name: it has no
+ * heading, as under a merged header cell, or the names are single words without it.
+ */
+function assertCompleteNames({ headings, rows, nameColumns }) {
+  const hasSingleWordNames =
+    nameColumns.length === 1 &&
+    isMostly(listFilledCells(rows, nameColumns[0]), (cell) => SINGLE_WORD_PATTERN.test(cell));
+
+  function isUnreadNamePart(columnIndex) {
+    return (
+      !nameColumns.includes(columnIndex) &&
+      (hasSingleWordNames || !headings[columnIndex]) &&
+      isMostly(rows, ({ cells }) => isNameLike(cells[columnIndex] ?? ''))
+    );
+  }
+
+  const columnIndex = nameColumns.find(
+    (nameColumn) => isUnreadNamePart(nameColumn - 1) || isUnreadNamePart(nameColumn + 1),
+  );
+  if (columnIndex !== undefined) {
+    const heading = headings[columnIndex];
+    throw createProblem('MEMBER_LIST_PARTIAL_NAMES', {
+      detail: `the text column beside "${heading}" has no known heading`,
+      heading,
+    });
+  }
+}
+
+function mapHeadedColumns(headings, rows) {
+  const kinds = listColumnKinds(headings, rows);
+  const nameColumns = chooseNameKinds(kinds).map((kind) =>
+    findOnlyColumn({ headings, kinds, kind }),
+  );
+  assertCompleteNames({ headings, rows, nameColumns });
+  const numberColumn = kinds.includes('memberNumber')
+    ? kinds.indexOf('memberNumber')
+    : kinds.findIndex(
+        (kind, columnIndex) =>
+          kind === 'number' && hasMemberNumbers(rows, { columnIndex, nameColumns }),
+      );
+  return { nameColumns, numberColumn: numberColumn === -1 ? null : numberColumn };
 }
 
 /** Without a header, a column has a meaning only when no other column could have it. */
@@ -88,34 +105,14 @@ function mapHeaderlessColumns(rows) {
   }
   const hasUnknownHeader =
     rows[0].cells.filter(isNameLike).filter((cell) => !hasDigit(cell)).length > 1;
-  const memberNumberColumns = numberColumns.filter(
-    (columnIndex) => !isRowCounter(listFilledCells(rows, columnIndex)),
+  const nameColumns = textColumns.length === 1 && !hasUnknownHeader ? textColumns : [];
+  const memberNumberColumns = numberColumns.filter((columnIndex) =>
+    hasMemberNumbers(rows, { columnIndex, nameColumns }),
   );
   return {
-    nameColumns: textColumns.length === 1 && !hasUnknownHeader ? textColumns : [],
+    nameColumns,
     numberColumn: memberNumberColumns.length === 1 ? memberNumberColumns[0] : null,
   };
-}
-
-function isTitleRow({ cells }) {
-  const filledCells = cells.filter(Boolean);
-  return filledCells.length === 1 && TITLE_PATTERN.test(filledCells[0]);
-}
-
-function isTotalRow({ cells }) {
-  return /^(sub)?total(es|s)?\b/i.test(cells.find(Boolean));
-}
-
-/** Separates the header (null when there is none) from the rows that describe members. */
-export function splitTable(rows) {
-  const header = findHeader(rows);
-  const headings = header ? rows[header.rowIndex].cells : null;
-  const firstRowIndex = header ? header.rowIndex + 1 : rows.findIndex((row) => !isTitleRow(row));
-  const headerText = headings?.join();
-  const memberRows = (firstRowIndex === -1 ? [] : rows.slice(firstRowIndex)).filter(
-    (row) => !isTotalRow(row) && row.cells.join() !== headerText,
-  );
-  return { headings, memberRows };
 }
 
 /** @returns {{ nameColumns: number[], numberColumn: number | null }} Column indexes. */

@@ -1,14 +1,19 @@
 import { createProblem } from '../../problems/index.js';
 import { countCodePoints } from '../../utils/text.js';
-import { isNameLike, mapColumns, splitTable } from './columnMapping.js';
+import { mapColumns } from './columnMapping.js';
+import { isTitleRow } from './headings.js';
 import { assertRowCount } from './limits.js';
+import { formatName, isNameLike } from './nameCells.js';
+import { hasDigit } from './numberColumn.js';
 import { decodeText, readDelimitedText } from './readDelimitedText.js';
 import { isZipArchive, readWorkbook } from './readWorkbook.js';
+import { splitTable } from './splitTable.js';
 
 const MAX_NAME_LENGTH = 120;
 const MAX_NAME_WORDS = 15;
 const MAX_NUMBER_LENGTH = 40;
-const LIST_MARKER_PATTERN = /^(\d+ ?[.)-]+ ?|[-–*] |[•·] ?)(?=\p{L})/u;
+// "y" is absent because it also joins two Spanish surnames.
+const CONJUNCTION_PATTERN = / ([&+/]|and) /i;
 
 function readTable({ buffer, text }) {
   if (!buffer) {
@@ -17,28 +22,17 @@ function readTable({ buffer, text }) {
   return isZipArchive(buffer) ? readWorkbook(buffer) : readDelimitedText(decodeText(buffer));
 }
 
-/** Removes a bullet or "1.", and turns "Surname, Name" into "Name Surname". */
-function formatName(cell) {
-  const parts = cell
-    .replace(LIST_MARKER_PATTERN, '')
-    .split(',')
-    .map((part) => part.trim())
-    .filter(Boolean);
-  const isSurnameFirst = parts.length === 2 && !/^(jr|sr|ii|iii)\.?$/i.test(parts[1]);
-  return isSurnameFirst ? `${parts[1]} ${parts[0]}` : parts.join(', ');
-}
-
-function findUnreadableCause({ name, memberNumber }) {
+function findUnreadableCause({ cells, name, memberNumber }) {
   if (!name) {
     return 'missingName';
   }
-  if (name.split(/[,;]/).length > 2) {
+  if (name.split(/[,;]/).length > 2 || CONJUNCTION_PATTERN.test(name)) {
     return 'severalNames';
   }
   if (countCodePoints(name) > MAX_NAME_LENGTH || name.split(/\P{L}+/u).length > MAX_NAME_WORDS) {
     return 'nameTooLong';
   }
-  if (!isNameLike(name) || /^#|^n\/a$|\uFFFD/i.test(name)) {
+  if (!isNameLike(name) || isTitleRow({ cells }) || /^#|^n\/a$|\uFFFD/i.test(name)) {
     return 'invalidName';
   }
   return countCodePoints(memberNumber) > MAX_NUMBER_LENGTH ? 'numberTooLong' : undefined;
@@ -51,13 +45,14 @@ function truncateText(text, maxLength) {
 function toEntry({ rowNumber, cells }, { nameColumns, numberColumn }) {
   const nameCells = nameColumns.map((columnIndex) => cells[columnIndex]).filter(Boolean);
   const name = nameCells.length === 1 ? formatName(nameCells[0]) : nameCells.join(' ');
-  const memberNumber = cells[numberColumn] ?? '';
+  // "-", "s/n" and "pending" stand for a missing number.
+  const memberNumber = hasDigit(cells[numberColumn]) ? cells[numberColumn] : '';
   return {
     rowNumber,
     cells,
     listedName: truncateText(name, MAX_NAME_LENGTH),
     memberNumber: truncateText(memberNumber, MAX_NUMBER_LENGTH) || null,
-    cause: findUnreadableCause({ name, memberNumber }),
+    cause: findUnreadableCause({ cells, name, memberNumber }),
   };
 }
 

@@ -1,10 +1,15 @@
 import { cleanLine } from '../../utils/text.js';
 import { assertRowCount, MAX_COLUMNS, MAX_LEADING_ROWS } from './limits.js';
 
-/** Appends the row unless it has no letter or digit, as in "-----". Throws past the row limit. */
+/** False for a separator such as "-----", and for an unused line of a numbered list such as "9.". */
+function hasContent(cell) {
+  return /[\p{L}\p{N}]/u.test(cell) && !/^\d+[.)]-?$/.test(cell);
+}
+
+/** Appends the row unless it has no content. Throws past the row limit. */
 export function appendRow(rows, { rowNumber, cells }) {
   const cleanedCells = cells.slice(0, MAX_COLUMNS).map((cell) => cell && cleanCell(cell));
-  if (cleanedCells.some((cell) => /[\p{L}\p{N}]/u.test(cell))) {
+  if (cleanedCells.some(hasContent)) {
     rows.push({ rowNumber, cells: cleanedCells });
     assertRowCount(rows.length - MAX_LEADING_ROWS);
   }
@@ -16,4 +21,12 @@ function cleanCell(cell) {
     .replace(/[‘’]/g, "'")
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[\d=+@-])/, '');
+}
+
+export function listFilledCells(rows, columnIndex) {
+  return rows.map(({ cells }) => cells[columnIndex]).filter(Boolean);
+}
+
+export function isMostly(items, predicate) {
+  return items.filter(predicate).length > items.length / 2;
 }

@@ -1,5 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
-import { splitNameWords } from './nameMatching.js';
+import { extractWords } from './nameMatching.js';
 
 // Excel splits a CSV file at the list separator of the system's region.
 const DELIMITERS_BY_LOCALE = { en: ',', es: ';' };
@@ -38,7 +38,7 @@ export const CSV_LABELS = {
 
 /** Builds a CSV file that Excel reads as UTF-8, and in which no cell is a formula. */
 export function buildCsvFile({ club, nameSuffix, rows, locale, delimiter }) {
-  const clubSlug = splitNameWords(club.name).join('-').slice(0, MAX_FILE_NAME_PREFIX_LENGTH);
+  const clubSlug = extractWords(club.name).join('-').slice(0, MAX_FILE_NAME_PREFIX_LENGTH);
   return {
     fileName: `${clubSlug || 'club'}-${nameSuffix}.csv`,
     text: stringify(rows, {

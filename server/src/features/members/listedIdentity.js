@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../../utils/text.js';
-import { splitNameWords } from './nameMatching.js';
+import { extractWords } from './nameMatching.js';
 
 /** Spreadsheets drop leading zeros, so "0012" and "12" are the same member number. */
 export function getNumberKey(memberNumber) {
@@ -8,7 +8,7 @@ export function getNumberKey(memberNumber) {
 
 /** Keeps the word order: "Ana García López" and "Ana López García" are different people. */
 export function getNameKey(name) {
-  return splitNameWords(name).join(' ');
+  return extractWords(name).join(' ');
 }
 
 function buildListedSearchText({ listedName, memberNumber }) {

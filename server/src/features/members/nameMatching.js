@@ -4,9 +4,9 @@ import { buildSearchName } from '../players/nameSearch.js';
 const MIN_MATCHING_WORDS = 2;
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
-/** Splits a name into lower-case, unaccented words. "O'Connor" is one word, "Jean-Luc" two. */
-export function splitNameWords(name) {
-  return normalizeSearchText(name).match(WORD_PATTERN) ?? [];
+/** Splits text into lower-case, unaccented words. "O'Connor" is one word, "Jean-Luc" two. */
+export function extractWords(text) {
+  return normalizeSearchText(text).match(WORD_PATTERN) ?? [];
 }
 
 /** Groups the indexes of `searchNames` by their sorted words, to compare namesakes once. */

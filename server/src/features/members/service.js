@@ -3,6 +3,7 @@ import { createProblem } from '../../problems/index.js';
 import { removeUserFromRoom } from '../../realtime/publishEvent.js';
 import { getClubRoom } from '../../realtime/rooms.js';
 import { cleanLine } from '../../utils/text.js';
+import { listRegisteredPeople } from '../clubInvites/invitations.js';
 import { notifyClubChange, publishAdminUpdate } from '../clubs/clubNotification.js';
 import { assertClubAdmin, runAsClubAdmin } from '../clubs/service.js';
 import { toPlayerSummary } from '../players/playerSummary.js';
@@ -13,7 +14,6 @@ import {
   findMember,
   insertDeparture,
   insertMemberships,
-  listAllMembers,
   listMemberPage,
   updateListedIdentities,
 } from './queries.js';
@@ -48,15 +48,21 @@ export async function getMember(context, { clubId, adminId, userId }) {
   return requireMember(context, { clubId, userId });
 }
 
+async function assertNumberAvailable(context, { clubId, userId, memberNumber }) {
+  const registeredPeople = await listRegisteredPeople(context, { clubId });
+  const holder = new IdentityIndex(registeredPeople).findByNumber(memberNumber);
+  if (holder && holder.member?.id !== userId) {
+    throw createProblem(holder.member ? 'MEMBER_NUMBER_TAKEN' : 'MEMBER_NUMBER_INVITED', {
+      personName: holder.listedName,
+    });
+  }
+}
+
 export function updateMember(outerContext, { clubId, adminId, userId, memberNumber: typedNumber }) {
   return runAsClubAdmin(outerContext, { clubId, adminId }, async (context) => {
     const member = await requireMember(context, { clubId, userId });
     const memberNumber = cleanLine(typedNumber) || null;
-    const members = await listAllMembers(context.db, { clubId });
-    const holder = new IdentityIndex(members).findByNumber(memberNumber);
-    if (holder && holder.id !== userId) {
-      throw createProblem('MEMBER_NUMBER_TAKEN', { personName: holder.displayName });
-    }
+    await assertNumberAvailable(context, { clubId, userId, memberNumber });
     const entries = [{ userId, listedName: member.listedName, memberNumber }];
     await updateListedIdentities(context.db, { clubId, entries });
     return { ...member, memberNumber };

@@ -36,7 +36,7 @@ function MemberNumberForm({ clubId, member, onSaved }) {
       onError: createFieldErrorHandler({
         setError,
         fieldName: 'memberNumber',
-        codes: ['MEMBER_NUMBER_TAKEN'],
+        codes: ['MEMBER_NUMBER_TAKEN', 'MEMBER_NUMBER_INVITED'],
       }),
     },
   );
