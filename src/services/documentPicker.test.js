@@ -1,22 +1,34 @@
-import { pick } from '@react-native-documents/picker';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { documentPicker } from './documentPicker';
 
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
   types: {},
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
 }));
 
-test('gives the form data part a MIME type when the provider reports none', async () => {
+beforeEach(() => {
   pick.mockResolvedValue([{ uri: 'content://list', name: 'list.csv', size: 12, type: null }]);
+  keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/list.csv' }]);
+});
 
-  const file = await documentPicker.pickSpreadsheet();
+test('gives the form data part a MIME type when the provider reports none', async () => {
+  const { formDataPart } = await documentPicker.pickSpreadsheet();
 
-  expect(file.formDataPart).toEqual({
-    uri: 'content://list',
-    name: 'list.csv',
-    type: 'application/octet-stream',
-  });
+  expect(formDataPart.type).toBe('application/octet-stream');
+});
+
+test('points the form data part at a local copy of the file', async () => {
+  const { formDataPart } = await documentPicker.pickSpreadsheet();
+
+  expect(formDataPart).toMatchObject({ uri: 'file:///cache/list.csv', name: 'list.csv' });
+});
+
+test('rejects when the file cannot be copied', async () => {
+  keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
+
+  await expect(documentPicker.pickSpreadsheet()).rejects.toThrow('ENOSPC');
 });
 
 test('resolves to null when the user cancels', async () => {

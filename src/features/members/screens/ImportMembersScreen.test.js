@@ -121,6 +121,18 @@ test('a refused list shows the cause and keeps the pasted text', async () => {
   expect(screen.getByLabelText('Or paste names')).toHaveDisplayValue('Álvaro Muñoz Peña');
 });
 
+test('a picked file is uploaded as multipart form data', async () => {
+  const { server, services } = await renderScreen({ rows: [], sheetName: null });
+  services.documentPicker.pickSpreadsheet.mockResolvedValue({
+    name: 'a.csv',
+    size: 12,
+    formDataPart: { uri: 'file:///cache/a.csv', name: 'a.csv', type: 'text/csv' },
+  });
+  await pressButton('Choose a file');
+  await screen.findByText('a.csv');
+  expect(server.getRequests('previewMemberImport')[0].body.getAll('file')).toHaveLength(1);
+});
+
 test('a file over 2 MB is refused without an upload', async () => {
   const { server, services } = await renderScreen();
   services.documentPicker.pickSpreadsheet.mockResolvedValue({ name: 'a.csv', size: 3_000_000 });
