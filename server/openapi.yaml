@@ -2216,7 +2216,8 @@ paths:
         20 MB unpacked and 5,000 rows. Errors: MEMBER_LIST_TOO_LARGE,
         MEMBER_LIST_TOO_MANY_ROWS, MEMBER_LIST_UNSUPPORTED, MEMBER_LIST_EMPTY,
         MEMBER_LIST_UNCLOSED_QUOTE (with rowNumber), MEMBER_LIST_NO_NAME_COLUMN,
-        MEMBER_LIST_REPEATED_COLUMN (with heading).'
+        MEMBER_LIST_PARTIAL_NAMES and MEMBER_LIST_REPEATED_COLUMN (with
+        heading).'
       tags: []
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -2394,7 +2395,7 @@ paths:
     patch:
       operationId: updateMember
       summary: Set or clear a member number (admin)
-      description: 'Errors: MEMBER_NUMBER_TAKEN.'
+      description: 'Errors: MEMBER_NUMBER_TAKEN, MEMBER_NUMBER_INVITED.'
       tags:
         - Members
         - Clubs

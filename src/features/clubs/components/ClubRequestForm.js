@@ -7,6 +7,7 @@ import { useCreateClubRequestMutation } from '../../../api';
 import { Button, Screen, Text, TextField, useDiscardGuard, useHaptics } from '../../../components';
 import { createFieldErrorHandler, useSubmit } from '../../../hooks';
 import { createTextSchema } from '../../../utils';
+import { useRequestNotificationPermission } from '../../notifications';
 import { CityField, citySchema } from '../../profile';
 
 const MAX_LINE_LENGTH = 120;
@@ -29,6 +30,7 @@ function toFormValues({ clubName = '', city = '', role = '', contactDetails = ''
 export function ClubRequestForm({ rejectedRequest = {}, onSent }) {
   const { t } = useTranslation('clubs');
   const { triggerSuccess } = useHaptics();
+  const requestNotificationPermission = useRequestNotificationPermission();
   const [createClubRequest] = useCreateClubRequestMutation();
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: toFormValues(rejectedRequest),
@@ -41,6 +43,7 @@ export function ClubRequestForm({ rejectedRequest = {}, onSent }) {
       const body = { ...fields, city: city.text, cityId: city.city?.id };
       await createClubRequest({ body }).unwrap();
       triggerSuccess();
+      requestNotificationPermission();
       await onSent();
     },
     {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createPage, createProblemResponse, renderWithProviders } from '../../../../test';
 import { CLUB_ID, createTestClubRequest } from '../../../../test/fixtures/clubs';
@@ -40,6 +40,13 @@ test('shows the pending status after sending', async () => {
   server.setResponse('listClubRequests', createPage([createTestClubRequest()]));
   await sendRequest();
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
+});
+
+test('requests the notification permission after sending', async () => {
+  const { services } = await renderScreen([]);
+  services.localNotifications.getPermission.mockResolvedValue('undetermined');
+  await sendRequest();
+  await waitFor(() => expect(services.localNotifications.requestPermission).toHaveBeenCalled());
 });
 
 test('shows refused contact details as a field error and keeps the input', async () => {

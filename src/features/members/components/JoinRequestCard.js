@@ -16,17 +16,23 @@ import { createStyles } from '../../../theme';
 import { formatElapsedTime, joinDetails } from '../../../utils';
 import { formatLevelAndCity, formatMemberNumber } from '../memberText';
 
+/** `chosenId` is undefined until the admin chooses, and null when they choose no invitation. */
+function getSelectedInvitationId(invitations, chosenId) {
+  if (chosenId === undefined && invitations.length === 1) {
+    return invitations[0].id;
+  }
+  // Another approval may have settled the chosen invitation since it was chosen.
+  return invitations.some(({ id }) => id === chosenId) ? chosenId : null;
+}
+
 export function JoinRequestCard({ clubId, joinRequest }) {
   const { id: requestId, player, city, createdAt, matchingInvitations } = joinRequest;
   const styles = useStyles();
   const { t } = useTranslation('members');
   const { triggerSuccess } = useHaptics();
   const [decideJoinRequest, { originalArgs }] = useDecideJoinRequestMutation();
-  const [chosenInvitationId, setChosenInvitationId] = useState(
-    matchingInvitations.length === 1 ? matchingInvitations[0].id : null,
-  );
-  // Another approval may have settled the chosen invitation since it was chosen.
-  const invitationId = matchingInvitations.find(({ id }) => id === chosenInvitationId)?.id ?? null;
+  const [chosenInvitationId, setChosenInvitationId] = useState();
+  const invitationId = getSelectedInvitationId(matchingInvitations, chosenInvitationId);
 
   const { submit: submitDecision, isPending } = useSubmit(async (decision) => {
     await decideJoinRequest({ id: clubId, requestId, body: { decision, invitationId } }).unwrap();

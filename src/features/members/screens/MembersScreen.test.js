@@ -67,6 +67,17 @@ test('approving a request settles its matching invitation', async () => {
   });
 });
 
+test('approving a request settles an invitation that matched after the list loaded', async () => {
+  const { server, socket } = await renderScreen('requests', {
+    listJoinRequests: createPage([createTestJoinRequest()]),
+  });
+  await screen.findByText('Inés Torre');
+  server.setResponse('listJoinRequests', createPage([MATCHED_REQUEST]));
+  await socket.receive('club:update', { clubId: CLUB_ID });
+  await screen.findByRole('checkbox');
+  expect(await approveRequest(server)).toMatchObject({ invitationId: 'invitation-1' });
+});
+
 test('approving a request leaves an invitation that the admin deselected', async () => {
   const { server } = await renderScreen('requests');
   await userEvent.press(await screen.findByRole('checkbox'));
