@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList, Screen, Segments } from '../../../components';
+import { EmptyState, PagedList, Screen, Segments, Skeleton } from '../../../components';
 import { useOpenTab } from '../../../hooks';
 import { useListBookingsInfiniteQuery } from '../api';
 import { BookingCard } from '../components/BookingCard';
@@ -34,6 +34,7 @@ export function MyBookingsScreen({ route, navigation }) {
         key={tab}
         query={bookingsQuery}
         isGrouped={tab === 'past'}
+        skeleton={<Skeleton shape={tab === 'past' ? 'rows' : 'covers'} />}
         renderItem={({ item }) => <BookingItem booking={item} onOpenMatch={openBookingMatch} />}
         empty={
           <EmptyState

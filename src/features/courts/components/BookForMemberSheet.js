@@ -6,7 +6,6 @@ import {
   Banner,
   Button,
   ListGroup,
-  PlayerRow,
   Sheet,
   showSuccessToast,
   TextLink,
@@ -15,6 +14,7 @@ import {
 import { useSubmit } from '../../../hooks';
 import { getFirstName } from '../../../utils';
 import { BookingRow } from '../../bookings';
+import { MemberRow } from './MemberRow';
 import { MemberSearch } from './MemberSearch';
 import { SlotSummaryRow } from './SlotSummaryRow';
 
@@ -68,8 +68,8 @@ export function BookForMemberSheet({ clubId, court, slot, timeZone, onClose }) {
       <ListGroup>
         <SlotSummaryRow court={court} period={slot} timeZone={timeZone} />
         {member && (
-          <PlayerRow
-            player={member}
+          <MemberRow
+            member={member}
             action={<TextLink label={t('bookFor.change')} onPress={() => setMember(null)} />}
           />
         )}

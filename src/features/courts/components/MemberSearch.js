@@ -2,15 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPagedItems } from '../../../api';
-import {
-  Button,
-  EmptyState,
-  ListGroup,
-  PlayerRow,
-  QueryState,
-  SearchField,
-} from '../../../components';
+import { Button, EmptyState, ListGroup, QueryState, SearchField } from '../../../components';
 import { useListMembersInfiniteQuery } from '../../members';
+import { MemberRow } from './MemberRow';
 
 export function MemberSearch({ clubId, onSelectMember }) {
   const { t } = useTranslation('courts');
@@ -36,16 +30,7 @@ export function MemberSearch({ clubId, onSelectMember }) {
         {(data) => (
           <ListGroup>
             {getPagedItems(data).map((member) => (
-              <PlayerRow
-                key={member.id}
-                player={member}
-                subtitle={
-                  member.memberNumber
-                    ? t('bookFor.memberNumber', { number: member.memberNumber })
-                    : member.city
-                }
-                onPress={() => onSelectMember(member)}
-              />
+              <MemberRow key={member.id} member={member} onPress={() => onSelectMember(member)} />
             ))}
           </ListGroup>
         )}
