@@ -12,7 +12,12 @@ import {
   requestComment,
 } from '../support/socialFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createTestBlock, createTestFriendship, createTestUser } from '../support/userFixtures.js';
+import {
+  createTestBlock,
+  createTestFriendship,
+  createTestUser,
+  setTestUserStatus,
+} from '../support/userFixtures.js';
 
 const server = setUpTestServer();
 let match, creator, opponent, friend, nonFriend;
@@ -135,6 +140,33 @@ test("a blocked author's comment is neither listed nor notified", async () => {
 
   assert.deepEqual(await listTexts(friend), ['Mine']);
   assert.equal(await isNotifiedOf(friend, 'Hidden'), false);
+});
+
+test("the count leaves out a blocked author's comment", async () => {
+  await addComment(friend);
+
+  await createTestBlock(server, creator, friend);
+
+  assert.equal((await fetchMatch(server, { user: creator, match })).commentCount, 0);
+});
+
+test("the count leaves out a suspended author's comment", async () => {
+  await addComment(friend);
+
+  await setTestUserStatus(server, friend, 'suspended');
+
+  assert.equal((await fetchMatch(server, { user: creator, match })).commentCount, 0);
+});
+
+test("the feed's count leaves out a blocked author's comment", async () => {
+  const author = await createTestFriend(server, creator);
+  await addComment(author);
+  await addComment(creator);
+
+  await createTestBlock(server, friend, author);
+
+  const feedMatches = await fetchItemValues(server, friend, '/feed', 'match');
+  assert.equal(feedMatches.find(Boolean).commentCount, 1);
 });
 
 test('a friend who watches the match receives the comment event', async () => {

@@ -6,14 +6,24 @@ import {
   buildVisibleUserCondition,
 } from '../players/visibility.js';
 
-/** Newest first, without the comments of blocked and suspended players. */
+// The FROM and WHERE clauses of a match's comments, without those of blocked and suspended players.
+function buildVisibleCommentsSql(matchIdSql, viewerIdSql) {
+  return `FROM comments c ${buildListedUserJoin('c.author_id')}
+    WHERE c.match_id = ${matchIdSql} AND ${buildVisibleUserCondition('u', viewerIdSql)}`;
+}
+
+/** SQL: how many comments listCommentRows gives the viewer. */
+export function buildCommentCountSql(matchIdSql, viewerIdSql) {
+  return `(SELECT count(*) ${buildVisibleCommentsSql(matchIdSql, viewerIdSql)})`;
+}
+
+/** Newest first. */
 export function listCommentRows(db, { matchId, viewerId, after, rowCount }) {
   const [afterSequenceNumber] = after ?? [null];
   return queryRows(
     db,
     `SELECT c.*, ${buildPlayerSummarySql('u')} AS author
-     FROM comments c ${buildListedUserJoin('c.author_id')}
-     WHERE c.match_id = :matchId AND ${buildVisibleUserCondition('u', ':viewerId')}
+     ${buildVisibleCommentsSql(':matchId', ':viewerId')}
        ${after ? 'AND c.sequence_number < :afterSequenceNumber' : ''}
      ORDER BY c.sequence_number DESC LIMIT :rowCount`,
     { matchId, viewerId, afterSequenceNumber, rowCount },

@@ -1,4 +1,5 @@
 import { queryRows } from '../../database/query.js';
+import { buildCommentCountSql } from '../comments/queries.js';
 import { buildPlayerSummarySql } from '../players/playerSummary.js';
 import { buildNotBlockedCondition } from '../players/visibility.js';
 
@@ -12,7 +13,7 @@ function buildPlayerSql(idSql) {
 const LISTED_MATCH_SQL = `
   SELECT m.state, m.scheduled_at, m.format, r.sets, r.winner_id,
     ${buildPlayerSql('m.creator_id')} AS creator, ${buildPlayerSql('m.opponent_id')} AS opponent,
-    (SELECT count(*) FROM comments WHERE comments.match_id = m.id) AS comment_count
+    ${buildCommentCountSql('m.id', ':userId')} AS comment_count
   FROM matches m LEFT JOIN match_results r ON r.match_id = m.id
   WHERE m.id = e.match_id
     AND (m.state = 'validated' OR (m.state = 'accepted' AND m.scheduled_at > :now))

@@ -1,5 +1,6 @@
 import { convertRow } from '../../database/createDatabase.js';
 import { queryRows } from '../../database/query.js';
+import { buildCommentCountSql } from '../comments/queries.js';
 import { buildPlayerSummarySql } from '../players/playerSummary.js';
 import { buildFriendCondition, buildNotBlockedCondition } from '../players/visibility.js';
 
@@ -64,7 +65,7 @@ export async function queryMatchViews(
        COALESCE(booking.court_surface, NULLIF(creator.surface, 'any'), 'hard') AS surface,
        ${OPEN_CITY_SQL} AS city,
        (SELECT to_json(r) FROM match_results r WHERE r.match_id = m.id) AS result,
-       (SELECT count(*) FROM comments WHERE comments.match_id = m.id) AS comment_count,
+       ${buildCommentCountSql('m.id', ':userId')} AS comment_count,
        proposal.id AS proposal_id, proposal.proposed_by,
        proposal.scheduled_at AS proposed_scheduled_at, proposal.place AS proposed_place,
        clash.id AS clash_match_id, clash.scheduled_at AS clash_scheduled_at
