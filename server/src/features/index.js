@@ -38,7 +38,8 @@ import { trophiesFeature } from './trophies/feature.js';
  * @property {{ task: string, match: string }[]} [cronItems] Tasks that run on a crontab schedule.
  * @property {Record<string, object>} [notificationTypes] `{ category, tab, render }` by type.
  * @property {Function} [loadHomeSections] `(context, { user })`: its fields of `GET /home`.
- * @property {Function} [deleteUserData] `(context, { userId })`: its part of account deletion.
+ * @property {Function} [deleteUserData] `(context, { userId })`: its part of account deletion,
+ *   safe to run twice.
  * @property {Function} [registerCommands] `(program, context)`: operator console commands.
  */
 

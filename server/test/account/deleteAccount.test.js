@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createComment } from '../../src/features/comments/service.js';
 import { HOUR_MS } from '../../src/utils/dates.js';
+import { DELETION_REPEAT_DELAY_MS } from '../../src/workflows/deleteAccount.js';
 import { createPlayerWithAllData } from '../support/accountFixtures.js';
 import { createTestClub } from '../support/clubFixtures.js';
 import { createTestMatch, createTestPlayers, fetchMatch } from '../support/matchFixtures.js';
@@ -23,6 +25,11 @@ const PERSONAL_DATA_PATTERN = 'zyxara|qwillon|xqzv';
 const server = setUpTestServer();
 
 const deleteAccount = (user) => server.requestAs(user).delete('/me').expect(204);
+
+async function runDeletionJob() {
+  server.clock.advance(DELETION_REPEAT_DELAY_MS);
+  await server.runDueJobs();
+}
 
 /** The tables of every schema, the job queue included, each with whether a row matches `pattern`. */
 async function searchTables(pattern) {
@@ -75,6 +82,7 @@ test("the player's id stays only in match history, others' notifications and a r
   const user = await createPlayerWithAllData(server, PERSONAL_DATA);
 
   await deleteAccount(user);
+  await runDeletionJob();
 
   assert.deepEqual(await listMatchingTableNames(user.id), [
     'match_proposals',
@@ -85,6 +93,17 @@ test("the player's id stays only in match history, others' notifications and a r
     'rate_limits',
     'users',
   ]);
+});
+
+// A direct call of the service stands for a request that was authenticated before the deletion.
+test('a comment that was in progress during the deletion is deleted by the job', async () => {
+  const { match, opponent } = await createValidatedMatch(server);
+  await deleteAccount(opponent);
+  await createComment(server.context, { user: opponent, matchId: match.id, text: 'Goodbye' });
+
+  await runDeletionJob();
+
+  assert.deepEqual(await listMatchingTableNames('Goodbye'), []);
 });
 
 test("the opponent's points and stats do not change", async () => {

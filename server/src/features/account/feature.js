@@ -1,3 +1,4 @@
+import { deleteAccountData } from '../../workflows/deleteAccount.js';
 import { createAccountRouter } from './routes.js';
 
-export const accountFeature = { createRouter: createAccountRouter };
+export const accountFeature = { createRouter: createAccountRouter, tasks: { deleteAccountData } };
