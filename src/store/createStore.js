@@ -1,12 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  isAnyOf,
+} from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api } from '../api';
 import { connectivitySlice } from './connectivitySlice';
 import { offlineCacheMiddleware, offlineCacheTransform } from './offlineCache';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { preferencesSlice } from './preferencesSlice';
-import { endSession, sessionSlice } from './sessionSlice';
+import { endSession, sessionSlice, startSession } from './sessionSlice';
 
 const CACHE_WRITE_INTERVAL_MS = 250;
 // With a timeout, a slow read would start from the initial state and overwrite the stored session.
@@ -47,7 +52,8 @@ function createRootReducer(featureReducers) {
 export function createStore({ services, featureReducers, backgroundTasks, preloadedState }) {
   const listenerMiddleware = createListenerMiddleware();
   listenerMiddleware.startListening({
-    actionCreator: endSession,
+    // The cache is written after the session, so it outlives a sign-out if the app is killed in between.
+    matcher: isAnyOf(endSession, startSession),
     effect: (action, { dispatch }) => dispatch(api.util.resetApiState()),
   });
 

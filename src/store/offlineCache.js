@@ -1,15 +1,27 @@
 import { createTransform } from 'redux-persist';
 import { api } from '../api';
 
-export const MAX_OFFLINE_QUERY_COUNT = 80;
+export const MAX_OFFLINE_QUERY_COUNT = 150;
 // Android's storage cannot read back a value over 2 MB.
 const MAX_OFFLINE_CACHE_LENGTH = 900_000;
 
-function listNewestEntries(queries) {
-  return Object.entries(queries)
+/**
+ * Takes the newest entry of every endpoint, then the second newest, and so on, so that opening many
+ * profiles or typing many searches does not evict Home.
+ */
+function listRetainedEntries(queries) {
+  const newestEntries = Object.entries(queries)
     .filter(([, entry]) => entry.data !== undefined)
-    .sort(([, first], [, second]) => second.fulfilledTimeStamp - first.fulfilledTimeStamp)
-    .slice(0, MAX_OFFLINE_QUERY_COUNT);
+    .sort(([, first], [, second]) => second.fulfilledTimeStamp - first.fulfilledTimeStamp);
+  const entryCountByEndpoint = {};
+  const entriesByRank = [];
+  for (const [cacheKey, entry] of newestEntries) {
+    const rank = entryCountByEndpoint[entry.endpointName] ?? 0;
+    entryCountByEndpoint[entry.endpointName] = rank + 1;
+    entriesByRank[rank] ??= [];
+    entriesByRank[rank].push([cacheKey, entry]);
+  }
+  return entriesByRank.flat().slice(0, MAX_OFFLINE_QUERY_COUNT);
 }
 
 function keepFirstPage(data) {
@@ -27,7 +39,7 @@ function convertToFulfilledEntry(entry) {
 function selectPersistedQueries(queries) {
   const persistedQueries = {};
   let remainingLength = MAX_OFFLINE_CACHE_LENGTH;
-  for (const [cacheKey, entry] of listNewestEntries(queries)) {
+  for (const [cacheKey, entry] of listRetainedEntries(queries)) {
     const persistedEntry = convertToFulfilledEntry(entry);
     const entryLength = JSON.stringify(persistedEntry).length;
     if (entryLength <= remainingLength) {
@@ -44,12 +56,12 @@ export const offlineCacheTransform = createTransform(selectPersistedQueries, nul
 
 /**
  * RTK Query removes an entry with no subscriber when it expires or is invalidated, and on every
- * focus and reconnect. This keeps the newest entries for offline use; each is refetched on mount.
+ * focus and reconnect. This keeps recent entries for offline use; each is refetched on mount.
  */
 export const offlineCacheMiddleware = (store) => (next) => (action) => {
   const isRetainedEntryRemoval =
     action.type === `${api.reducerPath}/queries/removeQueryResult` &&
-    listNewestEntries(store.getState()[api.reducerPath].queries).some(
+    listRetainedEntries(store.getState()[api.reducerPath].queries).some(
       ([cacheKey]) => cacheKey === action.payload.queryCacheKey,
     );
   return isRetainedEntryRemoval ? action : next(action);

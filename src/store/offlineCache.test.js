@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createPage, createTestEnvironment } from '../../test';
+import { createPage, createTestEnvironment, createTestUser } from '../../test';
 import { createTestHome } from '../../test/fixtures/home';
 import { createTestNotification } from '../../test/fixtures/notifications';
 import { api } from '../api';
 import { markNotificationDisplayed } from '../features/notifications';
 import { MAX_OFFLINE_QUERY_COUNT } from './offlineCache';
 import { selectAppearance, setAppearance } from './preferencesSlice';
-import { endSession } from './sessionSlice';
+import { endSession, startSession } from './sessionSlice';
 
 const home = createTestHome();
 
@@ -28,6 +28,12 @@ async function createEnvironmentWithCachedHome() {
   const environment = await createTestEnvironment({ responses: { getHome: home } });
   await runQuery(environment.store, 'getHome');
   return environment;
+}
+
+async function overfillCacheWithPlayers(store) {
+  for (let index = 0; index < MAX_OFFLINE_QUERY_COUNT + 5; index++) {
+    await runQuery(store, 'getPlayer', { id: `player-${index}` });
+  }
 }
 
 async function restartOffline(persistor) {
@@ -82,11 +88,16 @@ test('stores only the first page of a list', async () => {
 
 test('stores at most MAX_OFFLINE_QUERY_COUNT entries', async () => {
   const { store, persistor } = await createTestEnvironment({ responses: { getPlayer: {} } });
-  for (let index = 0; index < MAX_OFFLINE_QUERY_COUNT + 5; index++) {
-    await runQuery(store, 'getPlayer', { id: `player-${index}` });
-  }
+  await overfillCacheWithPlayers(store);
   const { queries } = (await restartOffline(persistor)).getState().api;
   expect(Object.keys(queries)).toHaveLength(MAX_OFFLINE_QUERY_COUNT);
+});
+
+test('keeps Home when newer responses of another endpoint fill the cache', async () => {
+  const { store, server, persistor } = await createEnvironmentWithCachedHome();
+  server.setResponse('getPlayer', {});
+  await overfillCacheWithPlayers(store);
+  expect(selectQuery(await restartOffline(persistor), 'getHome').data).toEqual(home);
 });
 
 test('leaves out a response that is too large for the storage', async () => {
@@ -106,6 +117,12 @@ test('leaves nothing of the account in storage after sign-out', async () => {
   expect(JSON.stringify(storedValues)).not.toMatch(
     /test-token|Lucía|upcomingMatches|notification-1/,
   );
+});
+
+test('starts a session with an empty cache', async () => {
+  const { store } = await createEnvironmentWithCachedHome();
+  store.dispatch(startSession({ token: 'new-token', user: createTestUser({ id: 'user-marcos' }) }));
+  expect(store.getState().api.queries).toEqual({});
 });
 
 test("keeps the phone's preferences after sign-out", async () => {
