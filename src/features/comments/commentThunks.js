@@ -1,4 +1,6 @@
+import i18next from 'i18next';
 import { createIdempotencyKey, getPagedItems } from '../../api';
+import { showErrorToast } from '../../components';
 import { commentsApi } from './api';
 import {
   addPendingComment,
@@ -17,7 +19,10 @@ function addCommentToCache(comment) {
   });
 }
 
-/** A first attempt that gets no response leaves the comment waiting. Any other failure is final. */
+/**
+ * Resolves to whether the server stored the comment. A first attempt that gets no response leaves
+ * the comment waiting. Any other failure is final.
+ */
 export function sendPendingComment(
   { idempotencyKey, matchId, text },
   { isFirstAttempt = false } = {},
@@ -33,10 +38,11 @@ export function sendPendingComment(
       dispatch(
         updatePendingComment({ idempotencyKey, status: shouldWait ? 'waiting' : 'failed', error }),
       );
-      return;
+      return false;
     }
     dispatch(addCommentToCache(data));
     dispatch(removePendingComment(idempotencyKey));
+    return true;
   };
 }
 
@@ -54,7 +60,11 @@ export function retryWaitingComments() {
     const findWaitingComment = () =>
       selectPendingComments(getState()).find(({ status }) => status === 'waiting');
     for (let comment = findWaitingComment(); comment; comment = findWaitingComment()) {
-      await dispatch(sendPendingComment(comment));
+      const isStored = await dispatch(sendPendingComment(comment));
+      // The author may have left the match by now, so the row's own error is not enough.
+      if (!isStored) {
+        showErrorToast(i18next.t('comments:retryFailed'));
+      }
     }
   };
 }

@@ -118,6 +118,26 @@ test('does not repeat an automatic retry that failed', async () => {
   expect(environment.server.getRequests('createComment')).toHaveLength(1);
 });
 
+test('announces an automatic retry that failed', async () => {
+  const environment = await renderComments({
+    responses: { createComment: createProblemResponse(503, 'SERVICE_UNAVAILABLE') },
+  });
+  await sendCommentOffline(environment);
+
+  await restoreConnection(environment);
+
+  expect(await screen.findByText(/We couldn't send your comment/)).toBeOnTheScreen();
+});
+
+test('Delete discards a pending comment', async () => {
+  const environment = await renderComments();
+  await sendCommentOffline(environment);
+
+  await pressButton('Delete');
+
+  expect(environment.store.getState().pendingComments).toEqual([]);
+});
+
 test('resends a comment that was in flight when the app closed', async () => {
   const { server } = await renderComments({
     state: { pendingComments: [{ ...PENDING_COMMENT, status: 'sending' }] },

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { object } from 'yup';
 import { IconButton, Row, TextField, useDiscardGuard, useHaptics } from '../../../components';
-import { sizes } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { createTextSchema } from '../../../utils';
 import { postComment } from '../commentThunks';
 
@@ -17,7 +17,7 @@ export function CommentComposer({ matchId, onRevealComment }) {
   const { t } = useTranslation('comments');
   const dispatch = useDispatch();
   const { triggerSelection } = useHaptics();
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver,
     mode: 'onChange',
     defaultValues: { text: '' },
@@ -36,7 +36,7 @@ export function CommentComposer({ matchId, onRevealComment }) {
   }
 
   return (
-    <Row align="flex-start">
+    <Row>
       <TextField
         control={control}
         name="text"
@@ -52,9 +52,8 @@ export function CommentComposer({ matchId, onRevealComment }) {
         icon="send"
         label={t('send')}
         variant="primary"
-        isDisabled={!hasText}
+        isDisabled={Boolean(formState.errors.text) || !hasText}
         onPress={handleSubmit(submitComment)}
-        style={styles.sendButton}
       />
     </Row>
   );
@@ -63,6 +62,6 @@ export function CommentComposer({ matchId, onRevealComment }) {
 const styles = StyleSheet.create({
   field: { flex: 1 },
   emptyInput: { height: sizes.input - 2, paddingBottom: 0, textAlignVertical: 'top' },
-  filledInput: { maxHeight: 120 },
-  sendButton: { marginTop: (sizes.input - sizes.touchTarget) / 2 },
+  // Text scrolls through padding, so a margin keeps it off the round border.
+  filledInput: { maxHeight: 104, marginVertical: spacing.sm, paddingVertical: 6 },
 });

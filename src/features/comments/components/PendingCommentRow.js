@@ -21,22 +21,24 @@ export function PendingCommentRow({ comment }) {
         </Text>
       )}
       {status === 'failed' && (
-        <>
-          <Text variant="caption" color="error" role="alert">
-            {getErrorMessage(error)}
-          </Text>
-          <Row gap="xl">
+        <Text variant="caption" color="error" role="alert">
+          {getErrorMessage(error)}
+        </Text>
+      )}
+      {status !== 'sending' && (
+        <Row gap="xl">
+          {status === 'failed' && (
             <TextLink
               label={t('common:actions.retry')}
               onPress={() => dispatch(sendPendingComment(comment))}
             />
-            <TextLink
-              label={t('common:actions.delete')}
-              color="error"
-              onPress={() => dispatch(removePendingComment(idempotencyKey))}
-            />
-          </Row>
-        </>
+          )}
+          <TextLink
+            label={t('common:actions.delete')}
+            color="error"
+            onPress={() => dispatch(removePendingComment(idempotencyKey))}
+          />
+        </Row>
       )}
     </CommentLayout>
   );
