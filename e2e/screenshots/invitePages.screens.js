@@ -2,12 +2,7 @@ import path from 'node:path';
 import { test } from '../support/fixtures';
 import { sendInvitation } from '../support/matchData';
 import { SCREENSHOT_DIRECTORY } from '../support/paths';
-
-const PAGE_OPTIONS_BY_VARIANT = {
-  light: { viewport: { width: 390, height: 844 } },
-  dark: { viewport: { width: 390, height: 844 }, colorScheme: 'dark' },
-  es: { viewport: { width: 320, height: 640 }, locale: 'es-ES' },
-};
+import { PAGE_OPTIONS_BY_VARIANT } from '../support/screenVariants';
 
 // The server renders these pages, for a friend who does not have the app.
 for (const [variant, pageOptions] of Object.entries(PAGE_OPTIONS_BY_VARIANT)) {

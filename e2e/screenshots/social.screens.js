@@ -16,6 +16,8 @@ async function getFirstPlayerId(api, listPath) {
 }
 
 const getFriendPath = async ({ api }) => `/players/${await getFirstPlayerId(api, '/friends')}`;
+const getReportPath = async ({ api }) =>
+  `/report/player/${await getFirstPlayerId(api, '/friends')}`;
 
 async function getNonFriendMatchPath({ api, account, database }) {
   const { rows } = await database.query(
@@ -44,6 +46,20 @@ defineScreens([
       await page.getByRole('heading', { name: t('friends:search.otherPlayers') }).waitFor();
     },
   },
+  {
+    name: 'social-search-empty',
+    path: '/friends',
+    prepare: async ({ page, t }) => {
+      await page.getByRole('searchbox').fill('Wenceslao');
+      await page.getByText(t('friends:search.emptyTitle')).waitFor();
+    },
+  },
+  {
+    name: 'social-unfriend',
+    path: getFriendPath,
+    prepare: ({ page, t }) =>
+      page.getByRole('button', { name: t('friends:actions.unfriend.label') }).click(),
+  },
   { name: 'social-feed', path: '/feed', states: LIST_STATES },
   {
     name: 'social-feed-trophy',
@@ -64,6 +80,11 @@ defineScreens([
   },
   { name: 'social-comments', path: getCommentedMatchPath },
   { name: 'social-comments-locked', login: 'demo-37', path: getCommentedMatchPath },
+  {
+    name: 'social-comment-too-long',
+    path: getCommentedMatchPath,
+    prepare: ({ page }) => page.getByRole('textbox').fill('What a rally! '.repeat(22)),
+  },
   {
     name: 'social-comment-pending',
     path: getCommentedMatchPath,
@@ -97,9 +118,11 @@ defineScreens([
       await page.getByRole('button', { name: t('safety:block.confirm') }).click();
     },
   },
+  { name: 'social-report', path: getReportPath },
   {
-    name: 'social-report',
-    path: async ({ api }) => `/report/player/${await getFirstPlayerId(api, '/friends')}`,
+    name: 'social-report-invalid',
+    path: getReportPath,
+    prepare: ({ page, t }) => page.getByRole('button', { name: t('safety:report.send') }).click(),
   },
   { name: 'social-blocked-players', path: '/settings/blocked', states: LIST_STATES },
   { name: 'social-about', path: '/about' },

@@ -58,3 +58,10 @@ export const STATE_VARIANTS = {
   offline: { contextOptions: { colorScheme: 'dark' }, setUp: fillCacheThenGoOffline },
   empty: { usesEmptyAccount: true },
 };
+
+/** The variants of a page that the server renders. */
+export const PAGE_OPTIONS_BY_VARIANT = {
+  light: { viewport: { width: 390, height: 844 } },
+  dark: { viewport: { width: 390, height: 844 }, colorScheme: 'dark' },
+  es: { viewport: { width: 320, height: 640 }, locale: 'es-ES' },
+};

@@ -5,5 +5,5 @@ import { FriendsScreen } from './screens/FriendsScreen';
 export const friendsFeature = {
   screens: [{ name: 'Friends', component: FriendsScreen, path: '/friends' }],
   locales: { en, es },
-  socketEventTags: { 'friend:update': ['Friends', 'Players', 'Matches'] },
+  socketEventTags: { 'friend:update': ['Friends', 'Players', 'Matches', 'Events'] },
 };

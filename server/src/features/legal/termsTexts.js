@@ -60,7 +60,7 @@ export const termsTexts = {
       {
         heading: 'Juego limpio',
         paragraphs: [
-          'Anota solo los partidos que hayas jugado, con su resultado real. Un resultado cuenta cuando tu rival lo confirma o tras 72 horas sin respuesta. Tras tres correcciones decide el equipo de Volea.',
+          'Anota solo los partidos que hayas jugado, con su resultado real. Un resultado cuenta cuando tu rival lo confirma o tras 72 horas sin respuesta. Tras tres desacuerdos decide el equipo de Volea.',
           'Los puntos y los trofeos no tienen valor económico. Cada premio indica cómo pedirlo y puede retirarse.',
         ],
       },
