@@ -22,7 +22,7 @@ export function RecipientOption({ label, player, isOpen, isSelected, onPress }) 
       <Text
         variant={isSelected ? 'smallStrong' : 'small'}
         align="center"
-        numberOfLines={player ? 1 : 2}
+        numberOfLines={player ? 1 : undefined}
         style={styles.label}
       >
         {label}
