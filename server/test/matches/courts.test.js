@@ -134,7 +134,7 @@ describe('a booking made with the match', () => {
     const proposal = await sendProposal(server, { user: opponent, match, scheduledAt });
     const acceptProposal = () =>
       requestProposalAction(server, { user: creator, match, proposal, action: 'accept' });
-    return { ...fixture, acceptProposal };
+    return { ...fixture, creator, match, acceptProposal };
   }
 
   test('stays while a proposal is pending', async () => {
@@ -158,6 +158,15 @@ describe('a booking made with the match', () => {
     await acceptProposal().expect(200);
 
     assert.equal(await fetchSlotStatus(), 'mine');
+  });
+
+  test('does not return as the place through a proposal sent before its cancellation', async () => {
+    const { creator, match, acceptProposal } = await proposeTime('10:15');
+    await server.requestAs(creator).post(`/bookings/${match.bookingId}/cancel`).expect(200);
+
+    const { body } = await acceptProposal().expect(200);
+
+    assert.equal(body.place, null);
   });
 });
 

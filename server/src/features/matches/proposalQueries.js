@@ -19,6 +19,10 @@ export async function updateProposalState(db, { proposalId, state, now }) {
   await db('matchProposals').where({ id: proposalId }).update({ state, closedAt: now });
 }
 
+export async function clearProposedPlace(db, { matchId, place }) {
+  await db('matchProposals').where({ matchId, place, state: 'pending' }).update({ place: null });
+}
+
 /** Counts the proposals to one recipient that were declined or withdrawn after `since`. */
 export async function countRefusedProposals(db, { proposedBy, recipientId, since }) {
   const { count } = await queryRow(

@@ -67,7 +67,9 @@ export function detachBookings(db, { bookingIds }) {
   return queryRows(
     db,
     `UPDATE matches SET booking_id = NULL, place = NULL
-     WHERE booking_id = ANY(:bookingIds) RETURNING *`,
+     FROM matches previous
+     WHERE previous.id = matches.id AND matches.booking_id = ANY(:bookingIds)
+     RETURNING matches.*, previous.place AS previous_place`,
     { bookingIds },
   );
 }

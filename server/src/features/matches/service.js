@@ -3,6 +3,7 @@ import { notifyUsers } from '../notifications/service.js';
 import { publishMatchUpdate } from './matchEvents.js';
 import { isParticipant } from './matchState.js';
 import { toMatch } from './matchView.js';
+import { clearProposedPlace } from './proposalQueries.js';
 import { detachBookings, findMatchForUpdate, updateMatch } from './queries.js';
 import { listMatchViewsByIds } from './viewQueries.js';
 
@@ -77,6 +78,7 @@ export async function setMatchState(context, { matchId, state }) {
 /** Clears the place of the matches that used cancelled bookings, and notifies their opponents. */
 export async function clearMatchBookings(context, { bookingIds, actorId }) {
   for (const match of await detachBookings(context.db, { bookingIds })) {
+    await clearProposedPlace(context.db, { matchId: match.id, place: match.previousPlace });
     publishMatchUpdate(context, match);
     if (match.opponentId) {
       await notifyUsers(context, {
