@@ -32,6 +32,7 @@ function renderPage({ apiUrl, bundleUrl }) {
       input, textarea, select { outline: none; }
       * { scrollbar-width: none; }
     </style>
+    <script>document.fonts.forEach((font) => font.load());</script>
   </head>
   <body>
     <div id="root" data-api-url="${apiUrl}"></div>
