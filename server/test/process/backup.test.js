@@ -16,7 +16,8 @@ import { generateTestDatabaseUrl } from '../support/testDatabase.js';
 import { setUpTestServer, TestServer } from '../support/testServer.js';
 
 const runCommand = promisify(execFile);
-const server = setUpTestServer();
+const environment = { DATABASE_POOL_SIZE: '4' };
+const server = setUpTestServer({ environment });
 const restoredServer = new TestServer();
 
 afterEach(() => restoredServer.stop());
@@ -34,7 +35,7 @@ async function restoreIntoNewDatabase() {
   } finally {
     await rm(dumpDirectory, { recursive: true });
   }
-  await restoredServer.start({ DATABASE_URL: targetUrl });
+  await restoredServer.start({ ...environment, DATABASE_URL: targetUrl });
 }
 
 test('a restored database gives the same response to every read operation', async () => {
