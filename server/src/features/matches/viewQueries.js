@@ -20,6 +20,7 @@ const CLASH_SQL = `
     AND other.state = 'accepted' AND other.id <> m.id
     AND other.scheduled_at > asked.scheduled_at - interval '2 hours'
     AND other.scheduled_at < asked.scheduled_at + interval '2 hours'
+  ORDER BY other.scheduled_at, other.id
   LIMIT 1`;
 
 const BOOKING_SQL = `
