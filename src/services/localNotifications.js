@@ -11,6 +11,8 @@ import { Linking, Platform } from 'react-native';
 
 const CHANNEL_ID = 'default';
 const BODY_ACTION_ID = 'default';
+// notifee's notifications are silent unless they name a sound.
+const SYSTEM_SOUND = 'default';
 
 // Android never reports NOT_DETERMINED: it reports DENIED until the permission is granted.
 const PERMISSION_BY_STATUS = {
@@ -25,6 +27,7 @@ async function prepareAndroidNotification({ id, title, body, channelName, data, 
     id: CHANNEL_ID,
     name: channelName,
     importance: AndroidImportance.HIGH,
+    sound: SYSTEM_SOUND,
   });
   // Android renders `title` and `body` as HTML, and both contain text that users typed.
   return {
@@ -35,6 +38,7 @@ async function prepareAndroidNotification({ id, title, body, channelName, data, 
     android: {
       channelId,
       smallIcon: 'ic_notification',
+      showTimestamp: true,
       pressAction: { id: BODY_ACTION_ID },
       actions: actions.map((action) => ({
         title: action.title,
@@ -47,7 +51,7 @@ async function prepareAndroidNotification({ id, title, body, channelName, data, 
 
 async function prepareIosNotification({ id, title, body, data, actions = [] }) {
   if (actions.length === 0) {
-    return { id, title, body, data };
+    return { id, title, body, data, ios: { sound: SYSTEM_SOUND } };
   }
   const categoryId = actions.map((action) => action.id).join('+');
   // setNotificationCategories replaces every category, so the other ones are passed again.
@@ -56,7 +60,7 @@ async function prepareIosNotification({ id, title, body, data, actions = [] }) {
     ...categories.filter((category) => category.id !== categoryId),
     { id: categoryId, actions: actions.map((action) => ({ ...action, foreground: true })) },
   ]);
-  return { id, title, body, data, ios: { categoryId } };
+  return { id, title, body, data, ios: { categoryId, sound: SYSTEM_SOUND } };
 }
 
 function prepareNotification(notification) {

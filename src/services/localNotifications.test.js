@@ -33,6 +33,20 @@ test('escapes markup in the title on Android', async () => {
   expect(notifee.displayNotification.mock.lastCall[0].title).toBe('&lt;b&gt;Ana&lt;/b&gt;');
 });
 
+test('gives the Android channel the system sound', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await localNotifications.display(NOTIFICATION);
+
+  expect(notifee.createChannel.mock.lastCall[0].sound).toBe('default');
+});
+
+test('gives an iOS notification the system sound', async () => {
+  await localNotifications.display(NOTIFICATION);
+
+  expect(notifee.displayNotification.mock.lastCall[0].ios.sound).toBe('default');
+});
+
 test('registers the actions as a category on iOS and keeps the other categories', async () => {
   notifee.getNotificationCategories.mockResolvedValue([{ id: 'confirm' }]);
 
