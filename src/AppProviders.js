@@ -5,13 +5,19 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider as StoreProvider, useSelector } from 'react-redux';
 import { socketEventTags } from './features/registry';
 import { SocketProvider } from './realtime/SocketProvider';
-import { ServicesProvider } from './services';
+import { ServicesProvider, useServices } from './services';
 import { selectAppearance } from './store/preferencesSlice';
 import { startRefetchListeners } from './store/refetchListeners';
 import { ThemeProvider } from './theme';
 
 function PreferredThemeProvider({ children }) {
   const appearance = useSelector(selectAppearance);
+  const { setNativeAppearance } = useServices();
+
+  useEffect(() => {
+    setNativeAppearance(appearance);
+  }, [appearance, setNativeAppearance]);
+
   return <ThemeProvider appearance={appearance}>{children}</ThemeProvider>;
 }
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Switch, View } from 'react-native';
 import { createSocketPushGateway } from '../src/services/socketPushGateway';
 
 function FakeMapView({ pins = [], ...mapProps }) {
@@ -44,6 +44,7 @@ export function createFakeServices(overrides) {
       create: createAsyncMock({ id: 'new-passkey' }),
     },
     pushGateway: createSocketPushGateway(),
+    setNativeAppearance: jest.fn(),
     share: { shareMessage: createAsyncMock(true), shareTextFile: createAsyncMock(true) },
     splashScreen: { hide: jest.fn() },
     isDateTimePickerDialog: false,
@@ -51,6 +52,7 @@ export function createFakeServices(overrides) {
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
     MapView: FakeMapView,
     Skeleton: ({ children }) => children,
+    Switch,
     WebView: (props) => <View testID="web-view" {...props} />,
     ...overrides,
   };

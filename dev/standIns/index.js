@@ -6,6 +6,7 @@ import { fakeLocalNotifications } from './fakeLocalNotifications';
 import { FakeMapView } from './FakeMapView';
 import { fakeShare } from './fakeShare';
 import { FakeSkeleton } from './FakeSkeleton';
+import { FakeSwitch } from './FakeSwitch';
 import { FakeWebView } from './FakeWebView';
 
 function ignoreCall() {}
@@ -23,6 +24,7 @@ export const standInServices = {
   documentPicker: fakeDocumentPicker,
   haptics: { triggerSuccess: ignoreCall, triggerSelection: ignoreCall },
   localNotifications: fakeLocalNotifications,
+  setNativeAppearance: ignoreCall,
   share: fakeShare,
   splashScreen: { hide: ignoreCall },
   isDateTimePickerDialog: false,
@@ -30,5 +32,6 @@ export const standInServices = {
   DateTimePicker: FakeDateTimePicker,
   MapView: FakeMapView,
   Skeleton: FakeSkeleton,
+  Switch: FakeSwitch,
   WebView: FakeWebView,
 };

@@ -1,4 +1,6 @@
 import { APP_DOMAIN, MAPBOX_ACCESS_TOKEN, SENTRY_DSN } from '@env';
+import NetInfo from '@react-native-community/netinfo';
+import { Switch } from 'react-native';
 import { io } from 'socket.io-client';
 import { version } from '../../package.json';
 import { backgroundFetch } from './backgroundFetch';
@@ -8,6 +10,7 @@ import { documentPicker } from './documentPicker';
 import { haptics } from './haptics';
 import { localNotifications } from './localNotifications';
 import { configureMapbox, MapView } from './MapView';
+import { setNativeAppearance } from './nativeAppearance';
 import { passkeys } from './passkeys';
 import { share } from './share';
 import { Skeleton } from './Skeleton';
@@ -21,6 +24,9 @@ if (isMapAvailable) {
   configureMapbox(MAPBOX_ACCESS_TOKEN);
 }
 
+// By default NetInfo polls a Google address on iOS. The app reads only `isConnected`.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 export const nativeServices = {
   apiUrl: serverUrl,
   publicUrl: serverUrl,
@@ -32,6 +38,7 @@ export const nativeServices = {
   haptics,
   localNotifications,
   passkeys,
+  setNativeAppearance,
   share,
   splashScreen,
   isDateTimePickerDialog,
@@ -39,5 +46,6 @@ export const nativeServices = {
   DateTimePicker,
   MapView,
   Skeleton,
+  Switch,
   WebView,
 };

@@ -2,6 +2,7 @@ const sharedColors = {
   primary: '#E2F23C',
   onPrimary: '#0A0B0A',
   ballSeam: '#6F7A14',
+  switchTrack: '#6F7A14',
   onCover: '#FFFFFF',
   coverScrim: 'rgba(10, 11, 10, 0.62)',
   backdrop: '#000000',

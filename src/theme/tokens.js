@@ -23,6 +23,10 @@ export const fonts = {
   extraBold: 'Outfit-ExtraBold',
 };
 
+// iOS scales text up to 3.6 times. As in the system's own styles, large type grows the least.
+export const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE_BY_VARIANT = { hero: 1.3, display: 1.3, headline: 1.5 };
+
 export const typography = {
   hero: { fontFamily: fonts.extraBold, fontSize: 44, lineHeight: 48, letterSpacing: -1 },
   display: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },

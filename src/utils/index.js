@@ -6,6 +6,7 @@ export * from './names';
 export * from './relativeTime';
 export * from './text';
 export * from './timeOfDay';
+export * from './useAnnouncement';
 export * from './useDebouncedValue';
 export * from './useDisclosure';
 export * from './useHardwareBack';

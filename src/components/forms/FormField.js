@@ -1,4 +1,5 @@
 import { createStyles } from '../../theme';
+import { useAnnouncement } from '../../utils';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Column } from '../layout/Column';
@@ -7,6 +8,8 @@ import { Row } from '../layout/Row';
 /** Puts `label` and `counter` above a control, and `error` (or else `hint`) below it. */
 export function FormField({ label, counter, hint, error, style, children }) {
   const styles = useStyles();
+  useAnnouncement(error);
+
   return (
     <Column style={[styles.field, style]}>
       {Boolean(label || counter) && (
@@ -19,7 +22,7 @@ export function FormField({ label, counter, hint, error, style, children }) {
       )}
       {children}
       {Boolean(error) && (
-        <Row accessible role="alert" aria-live="polite" gap="xs" align="flex-start">
+        <Row accessible role="alert" gap="xs" align="flex-start">
           <Icon name="alert-circle" size={16} color="error" style={styles.errorIcon} />
           <Text variant="caption" color="error" isFlexible>
             {error}

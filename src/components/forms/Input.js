@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, MAX_FONT_SCALE, useTheme } from '../../theme';
 import { Icon } from '../display/Icon';
 import { useInputStyles } from './useInputStyles';
 
@@ -51,6 +51,7 @@ export function Input({
         />
       )}
       <TextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}

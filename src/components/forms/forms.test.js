@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { object } from 'yup';
 
 import { renderWithProviders } from '../../../test';
@@ -25,6 +26,19 @@ test('TextField keeps text over the limit and names the limit', async () => {
 
   expect(await screen.findByText('Use at most 5 characters.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('New balls');
+});
+
+test('TextField announces its error to screen readers', async () => {
+  await renderWithProviders(<NoteForm />);
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await userEvent.paste(screen.getByLabelText('Note'), 'New balls');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Use at most 5 characters.',
+    ),
+  );
 });
 
 test('SearchField reports only the trimmed text at which typing pauses', async () => {

@@ -37,7 +37,12 @@ export function CoverScreen({
       >
         <PushedHeader title={isCollapsed ? title : null} right={headerRight} onBack={onBack} />
       </View>
-      <ScreenBody onScroll={handleScroll} scrollEventThrottle={16} {...bodyProps}>
+      <ScreenBody
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        refreshIndicatorOffset={insets.top}
+        {...bodyProps}
+      >
         <CourtCover
           layout="header"
           surface={surface}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
@@ -11,6 +12,7 @@ export function ScreenBody({
   isScrollable = true,
   footer,
   onRefresh,
+  refreshIndicatorOffset,
   scrollRef,
   contentStyle,
   children,
@@ -18,14 +20,17 @@ export function ScreenBody({
 }) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, { indicatorOffset: refreshIndicatorOffset });
   const [footerHeight, setFooterHeight] = useState(0);
+  const defaultScrollViewRef = useRef(null);
+  const scrollViewRef = scrollRef ?? defaultScrollViewRef;
+  useScrollToTop(scrollViewRef);
 
   return (
     <>
       {isScrollable ? (
         <KeyboardAwareScrollView
-          ref={scrollRef}
+          ref={scrollViewRef}
           bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

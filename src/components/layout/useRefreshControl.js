@@ -4,7 +4,7 @@ import { RefreshControl } from 'react-native';
 import { useTheme } from '../../theme';
 
 /** Returns a `refreshControl` element that spins until the promise from `onRefresh` settles. */
-export function useRefreshControl(onRefresh) {
+export function useRefreshControl(onRefresh, { indicatorOffset } = {}) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -24,6 +24,7 @@ export function useRefreshControl(onRefresh) {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
+      progressViewOffset={indicatorOffset}
       tintColor={colors.accent}
       colors={[colors.accent]}
       progressBackgroundColor={colors.surface}

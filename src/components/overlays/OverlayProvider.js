@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
 import { Column } from '../layout/Column';
 import { Sheet } from './Sheet';
+import { SheetStack } from './SheetStack';
 import { ToastHost } from './toasts';
 
 const ConfirmationContext = createContext(null);
@@ -27,7 +27,7 @@ export function OverlayProvider({ children }) {
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      <BottomSheetModalProvider>
+      <SheetStack>
         {children}
         {request && (
           <Sheet isOpen title={request.title} onClose={() => settleRequest(false)}>
@@ -48,7 +48,7 @@ export function OverlayProvider({ children }) {
             </Column>
           </Sheet>
         )}
-      </BottomSheetModalProvider>
+      </SheetStack>
       <ToastHost />
     </ConfirmationContext>
   );

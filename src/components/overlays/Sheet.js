@@ -5,11 +5,13 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePendingLinkListener } from '../../hooks';
 import { createStyles, spacing } from '../../theme';
-import { useHardwareBack } from '../../utils';
+import { useAnnouncement, useHardwareBack } from '../../utils';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { Row } from '../layout/Row';
+import { SheetStackLayer, useSheetStackEntry } from './SheetStack';
 
 const TALL_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: 250 };
@@ -29,8 +31,12 @@ function PresentedSheet({ title, isTall = false, onClose, children }) {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const modalRef = useRef(null);
+  const { isCovered } = useSheetStackEntry();
 
+  useAnnouncement(title);
   useHardwareBack(onClose);
+  // A link or a notification pushes its screen under the sheet.
+  usePendingLinkListener(onClose);
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -67,7 +73,8 @@ function PresentedSheet({ title, isTall = false, onClose, children }) {
       handleComponent={SheetHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+        <SheetStackLayer
+          isCovered={isCovered}
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
@@ -89,7 +96,7 @@ function PresentedSheet({ title, isTall = false, onClose, children }) {
             />
           </Row>
           {children}
-        </View>
+        </SheetStackLayer>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { renderWithProviders } from '../../../test';
+import { setPendingLink } from '../../store/pendingLinkSlice';
 import { Button, Sheet, useConfirmation } from '..';
 
 function RemoveButton({ onAnswer }) {
@@ -28,6 +29,15 @@ test.each([
   expect(onAnswer).toHaveBeenCalledWith(expectedAnswer);
 });
 
+test('an incoming link closes a sheet', async () => {
+  const onClose = jest.fn();
+  const { store } = await renderWithProviders(<Sheet isOpen title="Level" onClose={onClose} />);
+
+  await act(async () => store.dispatch(setPendingLink('/m/match-1')));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
 describe('on Android', () => {
   let replacedPlatform;
   let listenerSpy;
@@ -40,6 +50,24 @@ describe('on Android', () => {
   afterEach(() => {
     replacedPlatform.restore();
     listenerSpy.mockRestore();
+  });
+
+  test('an open sheet hides the screen from TalkBack', async () => {
+    await renderWithProviders(<RemoveButton onAnswer={jest.fn()} />);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Remove' }));
+
+    expect(screen.queryByRole('button', { name: 'Remove' })).not.toBeOnTheScreen();
+  });
+
+  test('closing the sheet returns the screen to TalkBack', async () => {
+    await renderWithProviders(<RemoveButton onAnswer={jest.fn()} />);
+    await userEvent.press(screen.getByRole('button', { name: 'Remove' }));
+    const [, handleBackPress] = listenerSpy.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.getByRole('button', { name: 'Remove' })).toBeOnTheScreen();
   });
 
   test('the back button closes a sheet and not the screen', async () => {

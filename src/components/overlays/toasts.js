@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -21,15 +19,11 @@ export function showInfoToast(message) {
 function ToastBanner({ tone, message }) {
   const styles = useStyles();
   const { colors } = useTheme();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
   return (
     <Banner
       tone={tone}
       title={message}
+      isAnnounced
       style={[styles.toast, { borderColor: colors[tones[tone].foreground] }]}
     />
   );

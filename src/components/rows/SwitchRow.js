@@ -1,10 +1,10 @@
-import { Switch } from 'react-native';
-
+import { useServices } from '../../services';
 import { useTheme } from '../../theme';
 import { ListRow } from './ListRow';
 
 export function SwitchRow({ title, value, onChange, isDisabled, ...rowProps }) {
   const { colors, spacing } = useTheme();
+  const { Switch } = useServices();
   return (
     <ListRow
       title={title}
@@ -15,8 +15,9 @@ export function SwitchRow({ title, value, onChange, isDisabled, ...rowProps }) {
           onValueChange={onChange}
           disabled={isDisabled}
           hitSlop={spacing.md}
-          trackColor={{ false: colors.textMuted, true: colors.success }}
-          thumbColor={colors.onCover}
+          trackColor={{ false: colors.textMuted, true: colors.switchTrack }}
+          ios_backgroundColor={colors.textMuted}
+          thumbColor={value ? colors.primary : colors.onCover}
         />
       }
       {...rowProps}

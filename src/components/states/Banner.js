@@ -1,4 +1,5 @@
 import { createStyles, tones, useTheme } from '../../theme';
+import { joinDetails, useAnnouncement } from '../../utils';
 import { TextLink } from '../controls/TextLink';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -20,17 +21,26 @@ export function Banner({
   message,
   actionLabel,
   onAction,
+  isAnnounced = tone === 'error',
   style,
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const textColor = tone === 'inverse' ? foreground : 'text';
+  useAnnouncement(isAnnounced && joinDetails(title, message));
 
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={18} color={foreground} />
-      <Column accessible role="alert" aria-live="polite" gap="none" isFlexible style={styles.texts}>
+      <Column
+        accessible
+        role="alert"
+        aria-live={isAnnounced ? 'off' : 'polite'}
+        gap="none"
+        isFlexible
+        style={styles.texts}
+      >
         {Boolean(title) && (
           <Text variant="control" color={textColor}>
             {title}

@@ -1,7 +1,8 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Keyboard, View } from 'react-native';
 
 import { getPagedItems } from '../../api';
 import { createStyles, useTheme } from '../../theme';
@@ -26,6 +27,7 @@ function getRowId(row) {
  * `buildRows(items)` may insert rows such as headings. `isGrouped` draws the rows as one card.
  */
 export function PagedList({
+  ref,
   query,
   renderItem,
   buildRows,
@@ -43,6 +45,9 @@ export function PagedList({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.isUninitialized ? undefined : query.refetch);
   const status = getQueryStatus(query);
+  const defaultListRef = useRef(null);
+  const listRef = ref ?? defaultListRef;
+  useScrollToTop(listRef);
 
   const rows = useMemo(() => {
     if (status !== 'ready') {
@@ -78,6 +83,7 @@ export function PagedList({
     <>
       {status === 'ready' && <OfflineBanner query={query} style={styles.banner} />}
       <FlashList
+        ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowId}
@@ -86,6 +92,8 @@ export function PagedList({
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
+        // Android has no keyboard inset, so the keyboard would cover the last rows.
+        onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={DISABLED_POSITION_ANCHORING}
         contentContainerStyle={[
           styles.content,

@@ -1,5 +1,9 @@
-// The resource is gone or no longer visible to the user, so its cached copy must not be shown.
 const ACCESS_LOST_STATUSES = [403, 404, 410];
+
+/** The resource is gone or no longer visible to the user, so its cached copy must not be shown. */
+export function isAccessLost(error) {
+  return ACCESS_LOST_STATUSES.includes(error.status);
+}
 
 /**
  * Decides what to render for an RTK Query result. Cached data outlives a failed refetch.
@@ -10,5 +14,5 @@ export function getQueryStatus(query) {
   if (query.currentData === undefined) {
     return hasFailed ? 'error' : 'loading';
   }
-  return hasFailed && ACCESS_LOST_STATUSES.includes(query.error.status) ? 'error' : 'ready';
+  return hasFailed && isAccessLost(query.error) ? 'error' : 'ready';
 }

@@ -71,4 +71,14 @@ describe.each([
     expect(screen.getByText("We couldn't load this")).toBeOnTheScreen();
     expect(screen.queryByText('Court 1')).not.toBeOnTheScreen();
   });
+
+  test('leaves the screen from the error state of a 404', async () => {
+    const { getCurrentRoute } = await renderWithProviders(
+      buildElement({ isError: true, error: { status: 404 } }),
+    );
+
+    await userEvent.press(screen.getByRole('button', { name: 'Go back' }));
+
+    expect(getCurrentRoute().name).toBe('Home');
+  });
 });
