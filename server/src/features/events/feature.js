@@ -1,16 +1,16 @@
 import { scheduleEventDigests, sendEventDigest } from './digestJobs.js';
-import { notificationTypes } from './notificationTypes.js';
-import { createPageRouter } from './pageRoutes.js';
+import { eventNotificationTypes } from './notificationTypes.js';
+import { createEventPageRouter } from './pageRoutes.js';
 import { sendEventReminder } from './reminderJobs.js';
-import { createRouter } from './routes.js';
+import { createEventsRouter } from './routes.js';
 import { loadHomeSections } from './searchService.js';
 import { deleteUserData } from './service.js';
 
 export const eventsFeature = {
-  createRouter,
-  createPageRouter,
+  createRouter: createEventsRouter,
+  createPageRouter: createEventPageRouter,
   tasks: { scheduleEventDigests, sendEventDigest, sendEventReminder },
-  notificationTypes,
+  notificationTypes: eventNotificationTypes,
   loadHomeSections,
   deleteUserData,
 };

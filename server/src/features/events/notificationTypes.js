@@ -3,7 +3,7 @@ import { getEventPath } from './eventResponses.js';
 
 const EVENT_LIST_PATH = '/find?segment=events';
 
-const MESSAGES = {
+const TEXTS = {
   en: {
     nearby: {
       tournament: 'New tournament near you',
@@ -46,7 +46,7 @@ function defineSavedEventType(getPrefix) {
     category: 'savedEvent',
     tab: 'Find',
     render: ({ data, locale, timeZone }) => ({
-      title: `${getPrefix(MESSAGES[locale], data)}: ${data.title}`,
+      title: `${getPrefix(TEXTS[locale], data)}: ${data.title}`,
       body: formatStartAndClub({ data, locale, timeZone }),
       link: getEventPath(data.eventId),
     }),
@@ -54,31 +54,31 @@ function defineSavedEventType(getPrefix) {
 }
 
 function renderNearbyEvents({ data, locale, timeZone }) {
-  const messages = MESSAGES[locale];
+  const texts = TEXTS[locale];
   if (data.eventCount === 1) {
     return {
-      title: messages.nearby[data.kind],
+      title: texts.nearby[data.kind],
       body: `${data.title} · ${formatStartAndClub({ data, locale, timeZone })}`,
       link: getEventPath(data.eventId),
     };
   }
   return {
-    title: messages.formatNearbyCount(data.eventCount),
-    body: messages.formatFirstAndOthers(data.title, data.eventCount - 1),
+    title: texts.formatNearbyCount(data.eventCount),
+    body: texts.formatFirstAndOthers(data.title, data.eventCount - 1),
     link: EVENT_LIST_PATH,
   };
 }
 
-export const notificationTypes = {
+export const eventNotificationTypes = {
   nearbyEvents: { category: 'nearbyEvent', tab: 'Find', render: renderNearbyEvents },
-  eventReminder: defineSavedEventType((messages) => messages.reminder),
-  eventChanged: defineSavedEventType((messages, data) => messages.changed[data.change]),
-  eventCancelled: defineSavedEventType((messages) => messages.cancelled),
+  eventReminder: defineSavedEventType((texts) => texts.reminder),
+  eventChanged: defineSavedEventType((texts, data) => texts.changed[data.change]),
+  eventCancelled: defineSavedEventType((texts) => texts.cancelled),
   eventRemoved: {
     category: 'savedEvent',
     tab: 'Find',
     render: ({ data, locale, timeZone }) => ({
-      title: MESSAGES[locale].removed,
+      title: TEXTS[locale].removed,
       body: formatStartAndClub({ data, locale, timeZone }),
       link: EVENT_LIST_PATH,
     }),

@@ -4,20 +4,20 @@ import { getPageLocale, renderPage } from '../../pages/renderPage.js';
 import { formatDateTime } from '../../utils/dates.js';
 import { isUuid } from '../../utils/formats.js';
 import { getEventPath, getEventStatus } from './eventResponses.js';
-import { PAGE_MESSAGES } from './pageMessages.js';
+import { EVENT_PAGE_TEXTS } from './pageTexts.js';
 import { findEvent } from './queries.js';
 
 const SURFACES_BY_KIND = { tournament: 'clay', clinic: 'hard', event: 'grass' };
 
 function formatFullDateTime(instant, { locale, timeZone }) {
-  const { dateTimeFormat } = PAGE_MESSAGES[locale];
+  const { dateTimeFormat } = EVENT_PAGE_TEXTS[locale];
   return DateTime.fromJSDate(instant, { zone: timeZone, locale }).toFormat(dateTimeFormat);
 }
 
 function buildEventPage(event, { locale, now }) {
-  const messages = PAGE_MESSAGES[locale];
+  const texts = EVENT_PAGE_TEXTS[locale];
   const timeOptions = { locale, timeZone: event.timeZone };
-  const closedLabel = messages.closedStatus[getEventStatus(event, now)];
+  const closedLabel = texts.closedStatus[getEventStatus(event, now)];
   const start = formatDateTime(event.startsAt, timeOptions);
   const summary = `${start} · ${event.clubName}`;
   return {
@@ -27,13 +27,13 @@ function buildEventPage(event, { locale, now }) {
     appPath: getEventPath(event.id),
     cover: {
       surface: SURFACES_BY_KIND[event.kind],
-      badge: [messages.kind[event.kind], closedLabel].filter(Boolean).join(' · '),
+      badge: [texts.kind[event.kind], closedLabel].filter(Boolean).join(' · '),
       heading: event.title,
       subheading: summary,
     },
     data: {
       event,
-      messages,
+      texts,
       closedLabel,
       start: formatFullDateTime(event.startsAt, timeOptions),
       end: event.endsAt && formatFullDateTime(event.endsAt, timeOptions),
@@ -42,11 +42,11 @@ function buildEventPage(event, { locale, now }) {
 }
 
 function buildNotFoundPage(locale) {
-  const { title, description } = PAGE_MESSAGES[locale].notFound;
+  const { title, description } = EVENT_PAGE_TEXTS[locale].notFound;
   return { status: 404, title, description, cover: { surface: 'hard', heading: title } };
 }
 
-export function createPageRouter(context) {
+export function createEventPageRouter(context) {
   const router = Router();
 
   router.get('/e/:id', async (request, response) => {

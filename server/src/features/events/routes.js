@@ -9,7 +9,7 @@ import {
   unsaveEvent,
 } from './service.js';
 
-export function createRouter(context) {
+export function createEventsRouter(context) {
   const router = Router();
 
   router.get('/events', async ({ user, query }, response) => {

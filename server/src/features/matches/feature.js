@@ -4,7 +4,7 @@ import {
   releaseUnansweredBooking,
 } from '../../workflows/closeMatch.js';
 import { loadHomeSections } from './listService.js';
-import { notificationTypes } from './notificationTypes.js';
+import { matchNotificationTypes } from './notificationTypes.js';
 import { createMatchPageRouter } from './pageRoutes.js';
 import { createMatchesRouter } from './routes.js';
 
@@ -12,7 +12,7 @@ export const matchesFeature = {
   createRouter: createMatchesRouter,
   createPageRouter: createMatchPageRouter,
   tasks: { expireInvitation, releaseUnansweredBooking },
-  notificationTypes,
+  notificationTypes: matchNotificationTypes,
   loadHomeSections,
   deleteUserData: deleteUserMatchData,
 };

@@ -40,7 +40,7 @@ function createNotificationType(type, { category, getAcceptPath }) {
   };
 }
 
-export const notificationTypes = Object.fromEntries(
+export const matchNotificationTypes = Object.fromEntries(
   Object.entries(OPTIONS_BY_TYPE).map(([type, options]) => [
     type,
     createNotificationType(type, options),

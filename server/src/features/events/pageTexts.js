@@ -1,4 +1,4 @@
-export const PAGE_MESSAGES = {
+export const EVENT_PAGE_TEXTS = {
   en: {
     dateTimeFormat: 'cccc d LLLL yyyy, HH:mm',
     kind: { tournament: 'Tournament', clinic: 'Clinic', event: 'Event' },
