@@ -1,7 +1,6 @@
+import { pressAndConfirm, pressButton } from './support/appActions';
 import { createClub } from './support/clubData';
-import { pressAndConfirm } from './support/clubActions';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/matchActions';
 import { chooseCity } from './support/profileActions';
 
 const UUID_PATTERN = /[0-9a-f-]{36}/;

@@ -1,6 +1,5 @@
-import { setOffline } from './support/appActions';
+import { expectVisibleText, pressButton, setOffline } from './support/appActions';
 import { expect, test } from './support/fixtures';
-import { expectVisibleText, pressButton } from './support/matchActions';
 import { createComment, createMatchWithViewer, listCommentTexts } from './support/socialData';
 
 async function sendComment(page, text) {

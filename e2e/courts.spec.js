@@ -1,7 +1,7 @@
+import { pressButton } from './support/appActions';
 import { selectTomorrow } from './support/bookingActions';
 import { bookTomorrow, createClubWithCourt, getTomorrowAt } from './support/bookingData';
 import { expect, test as baseTest } from './support/fixtures';
-import { pressButton } from './support/matchActions';
 
 const test = baseTest.extend({
   /** A club whose `member` holds tomorrow's 09:00 slot. */

@@ -1,5 +1,5 @@
+import { expectVisibleText, pressButton } from './support/appActions';
 import { expect, test } from './support/fixtures';
-import { expectVisibleText, pressButton } from './support/matchActions';
 import { sendInvitation } from './support/matchData';
 import { createFriendship, createMatchWithViewer } from './support/socialData';
 

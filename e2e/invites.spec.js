@@ -1,8 +1,8 @@
-import { signIn, signUp } from './support/appActions';
+import { expectVisibleText, pressButton, signIn, signUp } from './support/appActions';
 import { expect, test } from './support/fixtures';
-import { expectVisibleText, pressButton, waitForSharedMessage } from './support/matchActions';
 import { getMatchTime, listMatches, sendInvitation } from './support/matchData';
 import { completeProfileSetup } from './support/profileActions';
+import { waitForSharedMessage } from './support/standInActions';
 
 let ana;
 

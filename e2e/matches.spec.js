@@ -1,18 +1,13 @@
-import { openTab } from './support/appActions';
+import { expectVisibleText, openTab, pressButton } from './support/appActions';
 import { createClubWithCourt } from './support/bookingData';
 import { expect, test } from './support/fixtures';
-import {
-  expectVisibleText,
-  grantNotificationPermission,
-  pressButton,
-  waitForNotification,
-} from './support/matchActions';
 import {
   createAcceptedMatch,
   getMatchTime,
   listMatches,
   sendInvitation,
 } from './support/matchData';
+import { grantNotificationPermission, waitForNotification } from './support/standInActions';
 
 let ana;
 let bruno;

@@ -1,10 +1,9 @@
 import path from 'node:path';
-import { signIn, signUp } from './support/appActions';
-import { pressAndConfirm } from './support/clubActions';
+import { pressAndConfirm, pressButton, signIn, signUp } from './support/appActions';
 import { createClub } from './support/clubData';
 import { expect, test as baseTest } from './support/fixtures';
-import { pressButton, waitForSharedMessage } from './support/matchActions';
 import { completeProfileSetup } from './support/profileActions';
+import { waitForSharedMessage } from './support/standInActions';
 
 const MEMBER_LIST_PATH = path.join(
   __dirname,

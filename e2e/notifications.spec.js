@@ -1,7 +1,7 @@
 import { getTab } from './support/appActions';
 import { expect, test } from './support/fixtures';
-import { waitForNotification } from './support/matchActions';
 import { sendInvitation } from './support/matchData';
+import { waitForNotification } from './support/standInActions';
 
 let ana;
 let bruno;

@@ -1,6 +1,5 @@
-import { openTab } from './support/appActions';
+import { expectVisibleText, openTab, pressButton } from './support/appActions';
 import { expect, test } from './support/fixtures';
-import { expectVisibleText, pressButton } from './support/matchActions';
 import { createAcceptedMatch } from './support/matchData';
 import { createComment, createFriendship, createMatchWithViewer } from './support/socialData';
 

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { createProblemResponse, createTestUser, renderApp } from '../test';
 import { createTestHome } from '../test/fixtures/home';
 import { createTestUnreadCounts } from '../test/fixtures/notifications';
+import { pressButton } from '../test/userActions';
 
 function renderHome({ responses, ...options } = {}) {
   const user = createTestUser();
@@ -84,7 +85,7 @@ describe('links', () => {
     await screen.unmountAsync();
 
     await renderHome({ user: null });
-    await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+    await pressButton('Continue');
     expect(await screen.findByRole('heading', { name: 'Settings' })).toBeVisible();
   });
 

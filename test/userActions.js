@@ -14,3 +14,9 @@ export async function pressAndConfirm(name) {
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function pressButtons(...names) {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}

@@ -1,8 +1,7 @@
+import { HOUR_MS } from '../../src/utils/durations';
 import { selectSlot, selectTomorrow } from '../support/bookingActions';
 import { getTomorrowAt } from '../support/bookingData';
-import { defineScreens } from '../support/defineScreens';
-
-const HOUR_MS = 3_600_000;
+import { ALL_STATES, defineScreens, QUERY_STATES } from '../support/defineScreens';
 
 function buildClubPath(screenPath) {
   return async ({ api }) => `/clubs/${(await api.get('/clubs')).items[0].id}/${screenPath}`;
@@ -36,7 +35,6 @@ function buildCellOpener(name) {
 const COURT_DAY = { path: buildClubPath('slots') };
 const COURTS = { login: 'admin', path: buildClubPath('courts') };
 const OVERVIEW = { login: 'admin', path: buildClubPath('bookings') };
-const QUERY_STATES = ['loading', 'error', 'offline'];
 
 defineScreens([
   {
@@ -78,7 +76,7 @@ defineScreens([
       await refuseBooking(context, { code: 'BOOKING_LIMIT_REACHED', bookings });
     },
   },
-  { name: 'bookings-upcoming', path: '/bookings', states: [...QUERY_STATES, 'empty'] },
+  { name: 'bookings-upcoming', path: '/bookings', states: ALL_STATES },
   { name: 'bookings-past', path: '/bookings?tab=past', states: ['empty'] },
   {
     name: 'bookings-in-progress',

@@ -1,6 +1,4 @@
-import { defineScreens } from '../support/defineScreens';
-
-const QUERY_STATES = ['loading', 'error', 'offline'];
+import { ALL_STATES, defineScreens, QUERY_STATES } from '../support/defineScreens';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
@@ -77,7 +75,7 @@ async function previewList({ page, t }, text = PASTED_LIST) {
 }
 
 defineScreens([
-  { name: 'clubs-tab', path: '/clubs', states: [...QUERY_STATES, 'empty'] },
+  { name: 'clubs-tab', path: '/clubs', states: ALL_STATES },
   { name: 'clubs-tab-admin', login: 'admin', path: '/clubs' },
   { name: 'clubs-tab-waiting', login: 'demo-13', path: '/clubs' },
   { name: 'clubs-detail', path: createClubPathResolver(), states: QUERY_STATES },

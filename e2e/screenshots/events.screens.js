@@ -1,4 +1,4 @@
-import { defineScreens } from '../support/defineScreens';
+import { ALL_STATES, defineScreens, QUERY_STATES } from '../support/defineScreens';
 import { createEvent, failMap, failSignupPage, serveSignupPage } from '../support/eventData';
 
 const EVENTS_PATH = '/find?segment=events';
@@ -143,7 +143,7 @@ const adminList = { login: 'admin', path: locateClubScreen('/events') };
 const adminForm = { login: 'admin', path: locateClubScreen('/events/new') };
 
 defineScreens([
-  { name: 'events', ...eventList, states: ['loading', 'error', 'offline', 'empty'] },
+  { name: 'events', ...eventList, states: ALL_STATES },
   { name: 'events-no-city', login: NO_CITY_LOGIN, path: getPathWithoutCity },
   { name: 'events-search', ...eventList, prepare: searchWithoutResults },
   { name: 'events-saved', ...eventList, prepare: showSavedEvents },
@@ -158,7 +158,7 @@ defineScreens([
   { name: 'events-map-pin', ...eventList, prepare: selectMapPin },
   { name: 'events-map-failed', ...eventList, prepare: openFailingMap },
   { name: 'events-of-club', path: locateClubScreen('/events/upcoming') },
-  { name: 'event-detail', path: getTournamentPath, states: ['loading', 'error', 'offline'] },
+  { name: 'event-detail', path: getTournamentPath, states: QUERY_STATES },
   { name: 'event-detail-end', path: getTournamentPath, prepare: scrollToOtherEvents },
   { name: 'event-savers', path: getTournamentPath, prepare: openSavers },
   { name: 'event-ended', path: getPastEventPath },
@@ -167,7 +167,7 @@ defineScreens([
   { name: 'event-public-page', prepare: openPublicPage },
   { name: 'event-signup', path: getTournamentPath, prepare: prepareSignup(serveSignupPage) },
   { name: 'event-signup-failed', path: getTournamentPath, prepare: prepareSignup(failSignupPage) },
-  { name: 'event-admin', ...adminList, states: ['loading', 'error', 'offline'] },
+  { name: 'event-admin', ...adminList, states: QUERY_STATES },
   { name: 'event-admin-past', ...adminList, prepare: openPastEvents },
   { name: 'event-admin-none', ...adminList, prepare: openEmptyPastEvents },
   { name: 'event-admin-menu', ...adminList, prepare: openMenu },

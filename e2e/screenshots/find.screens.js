@@ -1,4 +1,4 @@
-import { defineScreens } from '../support/defineScreens';
+import { ALL_STATES, defineScreens, QUERY_STATES } from '../support/defineScreens';
 
 function createNameSearchStep(name) {
   return async ({ page, t }) => {
@@ -8,7 +8,7 @@ function createNameSearchStep(name) {
 }
 
 defineScreens([
-  { name: 'find-players', path: '/find', states: ['loading', 'error', 'offline', 'empty'] },
+  { name: 'find-players', path: '/find', states: ALL_STATES },
   {
     name: 'find-level-sheet',
     path: '/find',
@@ -35,6 +35,6 @@ defineScreens([
     name: 'player-profile',
     path: async ({ api }) =>
       `/players/${(await api.get('/players?name=Marcos Vidal')).items[0].id}`,
-    states: ['loading', 'error', 'offline'],
+    states: QUERY_STATES,
   },
 ]);

@@ -1,4 +1,4 @@
-import { defineScreens } from '../support/defineScreens';
+import { ALL_STATES, defineScreens } from '../support/defineScreens';
 
 function createScrollStep(offset) {
   return async ({ page }) => {
@@ -8,7 +8,7 @@ function createScrollStep(offset) {
 }
 
 defineScreens([
-  { name: 'home', states: ['loading', 'error', 'offline', 'empty'] },
+  { name: 'home', states: ALL_STATES },
   { name: 'home-middle', prepare: createScrollStep(640) },
   { name: 'home-lower', prepare: createScrollStep(1280) },
   { name: 'home-end', prepare: createScrollStep(10_000) },

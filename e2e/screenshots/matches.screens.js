@@ -1,4 +1,4 @@
-import { defineScreens } from '../support/defineScreens';
+import { ALL_STATES, defineScreens, QUERY_STATES } from '../support/defineScreens';
 import {
   createAcceptedMatch,
   getMatchTime,
@@ -6,7 +6,6 @@ import {
   sendInvitation,
 } from '../support/matchData';
 
-const ALL_STATES = ['loading', 'error', 'offline', 'empty'];
 const OTHER_PLAYER_PROFILE = { displayName: 'Pablo Serra', city: 'Soria' };
 
 function createMatchPathResolver({ tab, isExpected = Boolean, suffix = '' }) {
@@ -91,7 +90,7 @@ defineScreens([
   {
     name: 'match-upcoming',
     path: createMatchPathResolver({ tab: 'upcoming' }),
-    states: ['loading', 'error', 'offline'],
+    states: QUERY_STATES,
   },
   {
     name: 'match-cancel',

@@ -1,10 +1,10 @@
-import { defineScreens } from '../support/defineScreens';
+import { ALL_STATES, defineScreens } from '../support/defineScreens';
 
 defineScreens([
   {
     name: 'notifications',
     path: '/notifications',
-    states: ['loading', 'error', 'offline', 'empty'],
+    states: ALL_STATES,
   },
   { name: 'notification-settings', path: '/settings/notifications' },
 ]);

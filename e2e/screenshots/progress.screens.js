@@ -1,7 +1,5 @@
-import { defineScreens } from '../support/defineScreens';
+import { ALL_STATES, defineScreens } from '../support/defineScreens';
 import { createValidatedMatch } from '../support/resultData';
-
-const ALL_STATES = ['loading', 'error', 'offline', 'empty'];
 
 function createScrollAction(textKey) {
   return ({ page, t }) =>

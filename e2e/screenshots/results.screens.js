@@ -1,5 +1,5 @@
 import { createAccount } from '../support/accounts';
-import { defineScreens } from '../support/defineScreens';
+import { ALL_STATES, defineScreens, QUERY_STATES } from '../support/defineScreens';
 import {
   createPendingMatch,
   createPlayedMatch,
@@ -91,7 +91,7 @@ defineScreens([
     name: 'result-enter',
     path: getEnterResultPath,
     prepare: ({ page }) => pressDigits(page, '64576'),
-    states: ['loading', 'error', 'offline'],
+    states: QUERY_STATES,
   },
   {
     name: 'result-enter-tiebreak',
@@ -173,7 +173,7 @@ defineScreens([
     name: 'result-section-friend-disputed',
     createMatch: createMatchDisputedAsNotPlayed,
   }),
-  { name: 'results-grid', path: '/results', states: ['loading', 'error', 'offline', 'empty'] },
+  { name: 'results-grid', path: '/results', states: ALL_STATES },
   {
     name: 'results-grid-search',
     path: '/results',

@@ -1,8 +1,6 @@
 import { setOffline } from '../support/appActions';
-import { defineScreens } from '../support/defineScreens';
+import { ALL_STATES, defineScreens } from '../support/defineScreens';
 import { createFriendship, createMatchWithViewer } from '../support/socialData';
-
-const LIST_STATES = ['loading', 'error', 'offline', 'empty'];
 
 async function getCommentedMatchPath({ database }) {
   const { rows } = await database.query(
@@ -37,7 +35,7 @@ async function openPlayerMenu({ page, t }) {
 }
 
 defineScreens([
-  { name: 'social-friends', path: '/friends', states: LIST_STATES },
+  { name: 'social-friends', path: '/friends', states: ALL_STATES },
   {
     name: 'social-search',
     path: '/friends',
@@ -60,7 +58,7 @@ defineScreens([
     prepare: ({ page, t }) =>
       page.getByRole('button', { name: t('friends:actions.unfriend.label') }).click(),
   },
-  { name: 'social-feed', path: '/feed', states: LIST_STATES },
+  { name: 'social-feed', path: '/feed', states: ALL_STATES },
   {
     name: 'social-feed-trophy',
     login: 'demo-34',
@@ -124,7 +122,7 @@ defineScreens([
     path: getReportPath,
     prepare: ({ page, t }) => page.getByRole('button', { name: t('safety:report.send') }).click(),
   },
-  { name: 'social-blocked-players', path: '/settings/blocked', states: LIST_STATES },
+  { name: 'social-blocked-players', path: '/settings/blocked', states: ALL_STATES },
   { name: 'social-about', path: '/about' },
   { name: 'social-delete-account', path: '/delete-account' },
   {

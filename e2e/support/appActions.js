@@ -1,3 +1,5 @@
+import { expect } from './fixtures';
+
 async function openAccountPicker(page) {
   await page.getByRole('button', { name: 'Continue' }).click();
   return page.getByRole('dialog', { name: 'Test logins' });
@@ -38,4 +40,19 @@ function abortApiRequest(route) {
 /** Fails every API request. The app's bundle still loads, so a reload is an offline cold start. */
 export async function setOffline(page, isOffline) {
   await (isOffline ? page.route('**', abortApiRequest) : page.unroute('**', abortApiRequest));
+}
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Screens below the top one stay in the DOM, so a plain text locator would also find theirs. */
+export function expectVisibleText(page, text) {
+  return expect(page.getByText(text, { exact: true }).filter({ visible: true })).toBeVisible();
+}
+
+/** Presses a button, and then the button with the same name in its confirmation sheet. */
+export async function pressAndConfirm(page, name) {
+  await pressButton(page, name);
+  await pressButton(page.getByRole('dialog'), name);
 }

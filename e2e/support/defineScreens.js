@@ -5,6 +5,9 @@ import { SCREENSHOT_DIRECTORY } from './paths';
 import { POPULATED_VARIANTS, STATE_VARIANTS } from './screenVariants';
 import { createTranslator } from './translations';
 
+export const QUERY_STATES = ['loading', 'error', 'offline'];
+export const ALL_STATES = [...QUERY_STATES, 'empty'];
+
 const DEFAULT_SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const NETWORK_IDLE_MS = 400;
 const EMPTY_ACCOUNT_PROFILE = { login: 'empty', displayName: 'Nuria Blanco', city: 'Lugo' };

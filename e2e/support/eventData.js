@@ -1,4 +1,4 @@
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+import { WEEK_MS } from '../../src/utils/durations';
 
 /** Posts an event that starts in a week, as the admin of a club from createClub. */
 export function createEvent(club, overrides) {

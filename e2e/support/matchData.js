@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../src/utils/durations';
 
 /** Returns 10:00 UTC, `dayOffset` days from today, as an ISO 8601 instant. */
 export function getMatchTime(dayOffset) {

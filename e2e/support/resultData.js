@@ -1,4 +1,4 @@
-const HOUR_MS = 60 * 60 * 1000;
+import { HOUR_MS } from '../../src/utils/durations';
 
 export const CREATOR_WIN = [
   { a: 6, b: 4 },

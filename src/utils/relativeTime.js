@@ -1,10 +1,7 @@
 import i18next from 'i18next';
 
 import { createMoment, formatShortDate } from './dates';
-
-const MINUTE_MS = 60 * 1000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 
 /** "in 2 days", "3 hours ago" */
 export function formatRelativeTime(instant) {

@@ -6,13 +6,13 @@ import { DELETION_REPEAT_DELAY_MS } from '../../src/workflows/deleteAccount.js';
 import { createPlayerWithAllData } from '../support/accountFixtures.js';
 import { createTestClub } from '../support/clubFixtures.js';
 import { createTestMatch, createTestPlayers, fetchMatch } from '../support/matchFixtures.js';
+import { fetchBody } from '../support/readRequests.js';
 import {
   createDisputedMatch,
   createMatchHistory,
   createPendingMatch,
   createValidatedMatch,
   CREATOR_WIN,
-  fetchBody,
   fetchPoints,
   OPPONENT_WIN,
 } from '../support/resultFixtures.js';

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createValidatedMatch, fetchBody, OPPONENT_WIN } from '../support/resultFixtures.js';
+import { fetchBody } from '../support/readRequests.js';
+import { createValidatedMatch, OPPONENT_WIN } from '../support/resultFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTestAccount, createTestUser } from '../support/userFixtures.js';
 

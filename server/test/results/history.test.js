@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatScore } from '../../src/features/results/scoreText.js';
 import { createTestPlayers } from '../support/matchFixtures.js';
+import { fetchBody } from '../support/readRequests.js';
 import {
   createMatchHistory,
   createPendingMatch,
   createValidatedMatch,
-  fetchBody,
 } from '../support/resultFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTestUser } from '../support/userFixtures.js';

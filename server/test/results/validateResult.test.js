@@ -12,12 +12,12 @@ import {
   requestMatchAction,
   sendInvitation,
 } from '../support/matchFixtures.js';
+import { fetchBody } from '../support/readRequests.js';
 import {
   createDisputedMatch,
   createPendingMatch,
   createValidatedMatch,
   CREATOR_WIN,
-  fetchBody,
   fetchPoints,
   getPastInstant,
   OPPONENT_WIN,

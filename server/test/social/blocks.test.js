@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { listAllPages } from '../support/listAllPages.js';
 import { createTestMatch, fetchMatch, requestInvitation } from '../support/matchFixtures.js';
+import { fetchItemValues } from '../support/readRequests.js';
 import {
   createPendingMatch,
   createPlayedMatch,
   requestConfirmation,
 } from '../support/resultFixtures.js';
-import { createNamedUsers, createTestComment, fetchItemValues } from '../support/socialFixtures.js';
+import { createNamedUsers, createTestComment } from '../support/socialFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTestFriendship, createTestUser } from '../support/userFixtures.js';
 

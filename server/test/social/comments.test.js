@@ -4,13 +4,9 @@ import { beforeEach, test } from 'node:test';
 import { publishEvent } from '../../src/realtime/publishEvent.js';
 import { listAllPages } from '../support/listAllPages.js';
 import { createTestMatch, fetchMatch, listDeliveredPushes } from '../support/matchFixtures.js';
+import { fetchItemValues } from '../support/readRequests.js';
 import { createValidatedMatch } from '../support/resultFixtures.js';
-import {
-  createTestComment,
-  createTestFriend,
-  fetchItemValues,
-  requestComment,
-} from '../support/socialFixtures.js';
+import { createTestComment, createTestFriend, requestComment } from '../support/socialFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import {
   createTestBlock,

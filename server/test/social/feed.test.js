@@ -10,10 +10,10 @@ import {
   SATURDAY_10_00,
   sendInvitation,
 } from '../support/matchFixtures.js';
+import { fetchBody } from '../support/readRequests.js';
 import {
   createPendingMatch,
   createValidatedMatch,
-  fetchBody,
   requestConfirmation,
   requestSubmission,
 } from '../support/resultFixtures.js';

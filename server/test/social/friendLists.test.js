@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { listAllPages } from '../support/listAllPages.js';
+import { fetchItemValues } from '../support/readRequests.js';
 import { createPlayedMatch } from '../support/resultFixtures.js';
-import { createNamedUsers, createTestFriend, fetchItemValues } from '../support/socialFixtures.js';
+import { createNamedUsers, createTestFriend } from '../support/socialFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import {
   buildTestProfile,

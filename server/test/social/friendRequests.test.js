@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { DAY_MS } from '../../src/utils/dates.js';
 import { listDeliveredPushes } from '../support/matchFixtures.js';
-import { fetchBody } from '../support/resultFixtures.js';
-import { createNamedUsers, fetchItemValues } from '../support/socialFixtures.js';
+import { fetchBody, fetchItemValues } from '../support/readRequests.js';
+import { createNamedUsers } from '../support/socialFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import {
   createTestAccount,

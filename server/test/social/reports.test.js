@@ -3,8 +3,8 @@ import { beforeEach, test } from 'node:test';
 import { createTestClub } from '../support/clubFixtures.js';
 import { createTestEvent } from '../support/eventFixtures.js';
 import { createTestMatch, fetchMatch } from '../support/matchFixtures.js';
-import { fetchBody } from '../support/resultFixtures.js';
-import { createTestComment, fetchItemValues, requestReport } from '../support/socialFixtures.js';
+import { fetchBody, fetchItemValues } from '../support/readRequests.js';
+import { createTestComment, requestReport } from '../support/socialFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTestBlock, createTestUser } from '../support/userFixtures.js';
 

@@ -1,6 +1,7 @@
 import { resolveCity } from '../../src/features/cities/service.js';
 import { createClub } from '../../src/features/clubs/service.js';
 import { insertMemberships, updateAdminFlag } from '../../src/features/members/queries.js';
+import { fetchItemValues } from './readRequests.js';
 import { createTestUser } from './userFixtures.js';
 
 /** Makes `user` (default: a new player) a member, with no notification, and returns that user. */
@@ -59,7 +60,6 @@ export async function listClubItems(server, club, path, query = {}) {
   return response.body.items;
 }
 
-export async function listNotificationTitles(server, user) {
-  const response = await server.requestAs(user).get('/notifications').expect(200);
-  return response.body.items.map((notification) => notification.title);
+export function listNotificationTitles(server, user) {
+  return fetchItemValues(server, user, '/notifications', 'title');
 }

@@ -1,6 +1,7 @@
 import { calculateInvitationExpiry } from '../../src/features/matches/invitationRules.js';
 import { insertMatch } from '../../src/features/matches/queries.js';
 import { addMilliseconds, HOUR_MS } from '../../src/utils/dates.js';
+import { fetchBody } from './readRequests.js';
 import { createTestUser } from './userFixtures.js';
 
 /** 10:00 in Madrid on the Saturday after the test clock starts. */
@@ -75,9 +76,8 @@ export function requestProposalAction(server, { user, match, proposal, action })
   return server.requestAs(user).post(`/matches/${match.id}/proposals/${proposal.id}/${action}`);
 }
 
-export async function fetchMatch(server, { user, match }) {
-  const { body } = await server.requestAs(user).get(`/matches/${match.id}`).expect(200);
-  return body;
+export function fetchMatch(server, { user, match }) {
+  return fetchBody(server, user, `/matches/${match.id}`);
 }
 
 /** Runs the due jobs and returns the pushes that `user` has received, oldest first. */

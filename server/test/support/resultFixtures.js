@@ -3,6 +3,7 @@ import { addMilliseconds, DAY_MS } from '../../src/utils/dates.js';
 import { submitResult } from '../../src/workflows/submitResult.js';
 import { confirmResult, disputeResult } from '../../src/workflows/validateResult.js';
 import { createTestMatch, createTestPlayers } from './matchFixtures.js';
+import { fetchBody } from './readRequests.js';
 
 // A score is text from the creator's side.
 export const CREATOR_WIN = '6-4 6-3';
@@ -89,11 +90,6 @@ export function requestDispute(server, { user, match, score = OPPONENT_WIN, ...f
 
 export function requestNotPlayedReport(server, { user, match }) {
   return server.requestAs(user).post(`/matches/${match.id}/not-played`);
-}
-
-export async function fetchBody(server, user, path) {
-  const { body } = await server.requestAs(user).get(path).expect(200);
-  return body;
 }
 
 export function fetchPoints(server, users) {

@@ -24,9 +24,3 @@ export function requestReport(server, { user, subjectType = 'player', subject, .
   const body = { subjectType, subjectId: subject.id, reason: 'offensive', ...fields };
   return server.requestAs(user).post('/reports').send(body);
 }
-
-/** Returns `fieldName` of each item of a list's first page. */
-export async function fetchItemValues(server, user, path, fieldName) {
-  const { body } = await server.requestAs(user).get(path).expect(200);
-  return body.items.map((item) => item[fieldName]);
-}

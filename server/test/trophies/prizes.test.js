@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestPlayers, listDeliveredPushes } from '../support/matchFixtures.js';
+import { fetchBody } from '../support/readRequests.js';
 import {
   createMatchHistory,
   createValidatedMatch,
   CREATOR_WIN,
-  fetchBody,
 } from '../support/resultFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createTestUser } from '../support/userFixtures.js';

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listEarnedTrophyCodes } from '../../src/features/trophies/trophies.js';
 import { createTestPlayers } from '../support/matchFixtures.js';
+import { fetchBody } from '../support/readRequests.js';
 import {
   createMatchHistory,
   createValidatedMatch,
   CREATOR_WIN,
-  fetchBody,
   getPastInstant,
   OPPONENT_WIN,
 } from '../support/resultFixtures.js';

@@ -1,6 +1,5 @@
 import { createMoment } from '../../utils';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../../utils/durations';
 
 function listPeriods(courts) {
   return courts.flatMap((court) => [...court.slots, ...court.bookings]);

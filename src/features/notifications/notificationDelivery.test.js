@@ -10,6 +10,7 @@ import { ACCEPT_ACTION, createTestNotification } from '../../../test/fixtures/no
 import { Button } from '../../components';
 import { selectPendingLink } from '../../store/pendingLinkSlice';
 import { endSession } from '../../store/sessionSlice';
+import { HOUR_MS } from '../../utils/durations';
 import { NotificationEffects } from './components/NotificationEffects';
 import { registerNotificationHandlers } from './registerNotificationHandlers';
 import { useRequestNotificationPermission } from './useRequestNotificationPermission';
@@ -107,7 +108,7 @@ describe('background fetch', () => {
   });
 
   test('skips an unread notification that is over 72 hours old', async () => {
-    const createdAt = new Date(Date.now() - 73 * 60 * 60 * 1000).toISOString();
+    const createdAt = new Date(Date.now() - 73 * HOUR_MS).toISOString();
     const inbox = [createTestNotification({ createdAt })];
     const { runBackgroundFetch, listDisplayedIds } = await startHeadless({ inbox });
     await runBackgroundFetch();

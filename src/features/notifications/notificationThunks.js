@@ -3,6 +3,7 @@ import { getErrorMessage, getPagedItems } from '../../api';
 import { showErrorToast } from '../../components';
 import { setPendingLink } from '../../store/pendingLinkSlice';
 import { selectCurrentUser } from '../../store/sessionSlice';
+import { HOUR_MS } from '../../utils/durations';
 import { notificationsApi } from './api';
 import {
   markNotificationDisplayed,
@@ -14,7 +15,7 @@ import {
 } from './notificationsSlice';
 
 // Keeps a sign-in after a long absence from displaying the whole unread inbox.
-const MAX_MISSED_AGE_MS = 72 * 60 * 60 * 1000;
+const MAX_MISSED_AGE_MS = 72 * HOUR_MS;
 
 const { listNotifications, markNotificationsRead, runNotificationAction } =
   notificationsApi.endpoints;

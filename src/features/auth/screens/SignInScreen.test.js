@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createProblemResponse, createTestUser, renderWithProviders } from '../../../../test';
+import { pressButton } from '../../../../test/userActions';
 import { PasskeyError } from '../../../services';
 import { selectToken } from '../../../store/sessionSlice';
 import { SignInScreen } from './SignInScreen';
@@ -18,10 +19,6 @@ function renderSignIn({ responses, ...options } = {}) {
     },
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function renderAccountSheet(options) {

@@ -10,6 +10,7 @@ import {
   getClubDay,
   getTomorrowAt,
 } from '../../../../test/fixtures/bookings';
+import { pressButton } from '../../../../test/userActions';
 import { CourtDayScreen } from './CourtDayScreen';
 
 function renderScreen(responses) {
@@ -94,7 +95,7 @@ test('offers to find an opponent after booking', async () => {
   const { getCurrentRoute } = await renderScreen();
   await bookTenOClockSlot();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Find an opponent' }));
+  await pressButton('Find an opponent');
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'ScheduleMatch',
@@ -126,7 +127,7 @@ test('selects an alternative offered with SLOT_TAKEN', async () => {
   });
   await bookTenOClockSlot();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Court 1, 11:00, Free' }));
+  await pressButton('Court 1, 11:00, Free');
 
   expect(await screen.findByText(/11:00–12:00/)).toBeOnTheScreen();
 });
@@ -145,7 +146,7 @@ test("shows the alternative's court when another court was selected", async () =
   await userEvent.press(await screen.findByRole('radio', { name: 'Court 1' }));
   await bookTenOClockSlot();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Court 2, 10:00, Free' }));
+  await pressButton('Court 2, 10:00, Free');
 
   expect(await screen.findByRole('radio', { name: 'Court 2' })).toBeChecked();
 });
@@ -213,7 +214,7 @@ test('offers the next day when no slot is left', async () => {
       }),
   });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'See the next day' }));
+  await pressButton('See the next day');
 
   expect(await screen.findByLabelText('10:00, Free')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {
   createTestOverview,
   getTomorrowAt,
 } from '../../../../test/fixtures/bookings';
+import { pressButton } from '../../../../test/userActions';
 import { CloseCourtsScreen } from './CloseCourtsScreen';
 
 async function renderFilledForm(previewClosure = { affectedBookingCount: 0 }) {
@@ -18,7 +19,7 @@ async function renderFilledForm(previewClosure = { affectedBookingCount: 0 }) {
       createClosure: createTestClosure(),
     },
   });
-  await userEvent.press(await screen.findByRole('button', { name: 'Maintenance' }));
+  await pressButton('Maintenance');
   await userEvent.press(screen.getByRole('checkbox', { name: 'All' }));
   return environment;
 }

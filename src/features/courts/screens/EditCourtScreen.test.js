@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createPage, createProblemResponse, renderWithProviders } from '../../../../test';
 import { BOOKING_CLUB, createTestCourt } from '../../../../test/fixtures/bookings';
-import { fillField } from '../../../../test/userActions';
+import { fillField, pressButton } from '../../../../test/userActions';
 import { EditCourtScreen } from './EditCourtScreen';
 
 const court = createTestCourt({ surface: 'hard', openTo: '12:00', slotMinutes: 90 });
@@ -28,7 +28,7 @@ function renderScreen({ courtId, responses } = {}) {
 }
 
 async function saveCourt() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Save court' }));
+  await pressButton('Save court');
 }
 
 test("adds a court with the next number and the last court's settings", async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../../test';
 import { createTestEvent } from '../../../../test/fixtures/events';
+import { pressButton } from '../../../../test/userActions';
 import { EventMap } from './EventMap';
 
 const GROUP_PIN = { name: '2 events near Club Las Encinas' };
@@ -38,7 +39,7 @@ describe('EventMap', () => {
   it("opens a club's events from the card of its pin", async () => {
     const { getCurrentRoute } = await renderMap();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Tenis El Prado' }));
+    await pressButton('Tenis El Prado');
     await userEvent.press(screen.getByText('Getafe'));
 
     expect(getCurrentRoute()).toMatchObject({

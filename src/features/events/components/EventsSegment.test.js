@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createPage, createTestUser, renderWithProviders } from '../../../../test';
 import { createTestEvent } from '../../../../test/fixtures/events';
+import { pressButton } from '../../../../test/userActions';
 import { EventsLocationButton } from './EventsLocationButton';
 import { EventsSegment } from './EventsSegment';
 
@@ -139,7 +140,7 @@ describe('EventsSegment', () => {
     const state = { eventArea: { tripCity: SEVILLE, km: null } };
     const { server } = await renderEmptySegment({ distanceKm: 66.2, state });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Widen to 70 km' }));
+    await pressButton('Widen to 70 km');
 
     await expectLastSearch(server, { km: 70 });
     expect(server.getRequests('updateSettings')).toEqual([]);
@@ -148,7 +149,7 @@ describe('EventsSegment', () => {
   it('switches to the city of a nearest event that is beyond 200 km', async () => {
     const { server } = await renderEmptySegment({ distanceKm: 320 });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'See events in Toledo' }));
+    await pressButton('See events in Toledo');
 
     await expectLastSearch(server, { lat: 39.86 });
   });

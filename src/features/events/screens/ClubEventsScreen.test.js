@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createPage, renderWithProviders } from '../../../../test';
 import { createTestEvent } from '../../../../test/fixtures/events';
+import { pressButton } from '../../../../test/userActions';
 import { ClubEventsScreen } from './ClubEventsScreen';
 
 const EVENTS_BY_PERIOD = {
@@ -26,7 +27,7 @@ describe('ClubEventsScreen', () => {
     await renderList();
 
     await userEvent.press(screen.getByRole('tab', { name: 'Past' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Options for Autumn Cup' }));
+    await pressButton('Options for Autumn Cup');
 
     expect(await screen.findByText('Duplicate')).toBeOnTheScreen();
     expect(screen.queryByText('Edit')).toBeNull();
@@ -35,9 +36,9 @@ describe('ClubEventsScreen', () => {
   it('sends no cancellation when the confirmation is declined', async () => {
     const { server } = await renderList();
 
-    await userEvent.press(await screen.findByRole('button', { name: /^Options/ }));
+    await pressButton(/^Options/);
     await userEvent.press(await screen.findByText('Cancel event'));
-    await userEvent.press(await screen.findByRole('button', { name: 'Keep it' }));
+    await pressButton('Keep it');
 
     expect(server.getRequests('cancelEvent')).toEqual([]);
   });

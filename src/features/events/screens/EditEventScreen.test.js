@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../../test';
 import { createTestClub } from '../../../../test/fixtures/clubs';
 import { createTestEvent } from '../../../../test/fixtures/events';
+import { pressButton } from '../../../../test/userActions';
 import { EditEventScreen } from './EditEventScreen';
 
 function renderForm() {
@@ -22,7 +23,7 @@ describe('EditEventScreen', () => {
   it('moves the end with the start', async () => {
     await renderForm();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Start: date' }));
+    await pressButton('Start: date');
     const picker = await screen.findByTestId('date-time-picker');
     fireEvent(picker, 'change', new Date('2030-01-20T08:00:00Z'));
     await userEvent.press(screen.getByRole('button', { name: 'Done' }));

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   createProblemResponse,
@@ -6,6 +6,7 @@ import {
   renderWithProviders,
 } from '../../../../test';
 import { createTestEvent } from '../../../../test/fixtures/events';
+import { pressButton } from '../../../../test/userActions';
 import { EventDetailScreen } from './EventDetailScreen';
 
 function renderDetail(eventOverrides, responses) {
@@ -13,10 +14,6 @@ function renderDetail(eventOverrides, responses) {
     params: { eventId: 'event-open' },
     responses: { getEvent: createTestEvent(eventOverrides), ...responses },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('EventDetailScreen', () => {

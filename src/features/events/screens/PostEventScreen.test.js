@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createProblemResponse, renderWithProviders } from '../../../../test';
 import { createTestClub } from '../../../../test/fixtures/clubs';
 import { createTestEvent } from '../../../../test/fixtures/events';
+import { pressButton } from '../../../../test/userActions';
 import { PostEventScreen } from './PostEventScreen';
 
 function renderForm({ params, responses } = {}) {
@@ -12,7 +13,7 @@ function renderForm({ params, responses } = {}) {
 }
 
 async function submitForm() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Post event' }));
+  await pressButton('Post event');
 }
 
 describe('PostEventScreen', () => {

@@ -7,6 +7,7 @@ import {
 } from '../../../../test';
 import { createTestHome } from '../../../../test/fixtures/home';
 import { createTestInvitation, createTestMatch } from '../../../../test/fixtures/matches';
+import { pressButton } from '../../../../test/userActions';
 import { HomeScreen } from './HomeScreen';
 
 function renderHome(sections, options) {
@@ -29,7 +30,7 @@ test('shows the first upcoming match as the next match', async () => {
 test('accepts an invitation in one tap', async () => {
   const { server } = await renderHome({ invitations: [createTestInvitation()] });
   server.setResponse('acceptMatch', createTestMatch());
-  await userEvent.press(await screen.findByRole('button', { name: 'Accept' }));
+  await pressButton('Accept');
   expect(server.getRequests('acceptMatch')).toMatchObject([{ params: { id: 'match-1' } }]);
 });
 

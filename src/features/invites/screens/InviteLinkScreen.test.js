@@ -1,8 +1,9 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../../../test';
 import { createTestLinkInvitation, createTestMatch } from '../../../../test/fixtures/matches';
+import { pressButton } from '../../../../test/userActions';
 import { InviteLinkScreen } from './InviteLinkScreen';
 
 function renderScreen(matchFields) {
@@ -28,7 +29,7 @@ test('describes the link of a recorded match as a confirmation', async () => {
 test('copies the link', async () => {
   await renderScreen();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Copy' }));
+  await pressButton('Copy');
 
   expect(Clipboard.setString).toHaveBeenCalledWith('https://volea.test/i/K7M4Q9XW2T');
 });

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createProblemResponse, renderWithProviders } from '../../../../test';
 import { createTestMatch, MARCOS } from '../../../../test/fixtures/matches';
+import { pressButton } from '../../../../test/userActions';
 import { MatchInviteScreen } from './MatchInviteScreen';
 
 const INVITE = {
@@ -34,7 +35,7 @@ test('does not accept the invite when it opens', async () => {
 test('opens the match after Accept', async () => {
   const { getCurrentRoute } = await renderScreen();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Accept invitation' }));
+  await pressButton('Accept invitation');
 
   await waitFor(() => expect(getCurrentRoute().params).toEqual({ matchId: 'match-1' }));
 });

@@ -6,7 +6,7 @@ import { createMoment } from '../../../utils';
  */
 
 /** Values of the form's `courtKey` that name no particular court. */
-export const ANY_COURT = 'any';
+const ANY_COURT = 'any';
 export const NO_COURT = 'none';
 
 /** @returns {Recipient} */

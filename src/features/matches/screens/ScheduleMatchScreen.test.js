@@ -9,6 +9,7 @@ import {
   MARCOS,
   SUGGESTED_TIMES,
 } from '../../../../test/fixtures/matches';
+import { pressButton } from '../../../../test/userActions';
 import { createMoment, formatDate, formatDateTime } from '../../../utils';
 import { ScheduleMatchScreen } from './ScheduleMatchScreen';
 
@@ -54,7 +55,7 @@ async function selectOption(name) {
 }
 
 async function pickOtherTime(instant) {
-  await userEvent.press(await screen.findByRole('button', { name: 'Other time' }));
+  await pressButton('Other time');
   await userEvent.press(screen.getByRole('button', { name: /^Other time: date/ }));
   fireEvent(await screen.findByTestId('date-time-picker'), 'change', new Date(instant));
   await userEvent.press(screen.getByRole('button', { name: 'Done' }));
@@ -111,7 +112,7 @@ test('invites a player chosen in the name search', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Search' }));
   await userEvent.type(await screen.findByLabelText('Search by name'), 'soto');
-  await userEvent.press(await screen.findByRole('button', { name: /Elena Soto/ }));
+  await pressButton(/Elena Soto/);
 
   expect((await sendInvitation()).body.opponentId).toBe(ELENA.id);
 });

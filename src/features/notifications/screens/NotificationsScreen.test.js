@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createPage, renderWithProviders } from '../../../../test';
 import { ACCEPT_ACTION, createTestNotification } from '../../../../test/fixtures/notifications';
+import { pressButton } from '../../../../test/userActions';
 import { selectPendingLink } from '../../../store/pendingLinkSlice';
 import { NotificationsScreen } from './NotificationsScreen';
 
@@ -18,7 +19,7 @@ test("opens a notification's subject", async () => {
 
 test('accepts an invitation from its row', async () => {
   const { server } = await renderInbox([createTestNotification({ actions: [ACCEPT_ACTION] })]);
-  await userEvent.press(await screen.findByRole('button', { name: 'Accept' }));
+  await pressButton('Accept');
   expect(server.getRequests('acceptMatch')).toMatchObject([{ params: { id: 'match-1' } }]);
 });
 
@@ -46,6 +47,6 @@ test('keeps a notification highlighted after the server marks it as read', async
 
 test('leads from the empty inbox to Schedule match', async () => {
   const { getCurrentRoute } = await renderInbox([]);
-  await userEvent.press(await screen.findByRole('button', { name: 'Organize a match' }));
+  await pressButton('Organize a match');
   expect(getCurrentRoute().name).toBe('ScheduleMatch');
 });

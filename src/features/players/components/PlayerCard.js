@@ -11,10 +11,10 @@ import {
   formatWeekdayTime,
   joinDetails,
 } from '../../../utils';
+import { WEEK_MS } from '../../../utils/durations';
 import { formatAvailabilityBlock, sortBlocks } from '../../profile';
 
 const MAX_DISPLAYED_BLOCK_COUNT = 3;
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 // A weekday alone reads as its next occurrence.
 function formatSharedTime(instant) {

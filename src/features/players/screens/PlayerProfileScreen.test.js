@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createProblemResponse, createTestUser, renderWithProviders } from '../../../../test';
 import { createTestPlayer } from '../../../../test/fixtures/players';
+import { pressButton } from '../../../../test/userActions';
 import { PlayerProfileScreen } from './PlayerProfileScreen';
 
 const marcos = createTestPlayer();
@@ -40,7 +41,7 @@ test('shows the times that both players share', async () => {
 test('opens Schedule match with this player from Challenge', async () => {
   const { getCurrentRoute } = await renderProfile();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Challenge' }));
+  await pressButton('Challenge');
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'ScheduleMatch',

@@ -6,7 +6,7 @@ import {
   renderWithProviders,
 } from '../../../../test';
 import { LUCIA } from '../../../../test/fixtures/matches';
-import { pressButtons } from '../../../../test/pressButtons';
+import { pressButtons } from '../../../../test/userActions';
 import { RankingSegment } from './RankingSegment';
 
 const CURRENT_PLAYER = {

@@ -10,7 +10,7 @@ import {
   STRAIGHT_SETS,
   TIEBREAK_SETS,
 } from '../../../../test/fixtures/results';
-import { pressButtons } from '../../../../test/pressButtons';
+import { pressButtons } from '../../../../test/userActions';
 import { MatchResultSection } from './MatchResultSection';
 
 const ELENA = createTestPlayerSummary({ id: 'user-elena', displayName: 'Elena Soto' });

@@ -6,7 +6,7 @@ import {
   createPendingMatch,
   TIEBREAK_SETS,
 } from '../../../../test/fixtures/results';
-import { pressButtons } from '../../../../test/pressButtons';
+import { pressButtons } from '../../../../test/userActions';
 import { DisputeResultScreen } from './DisputeResultScreen';
 
 function renderScreen() {

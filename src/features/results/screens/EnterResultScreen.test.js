@@ -7,7 +7,7 @@ import {
   createPlayedMatch,
   STRAIGHT_SETS,
 } from '../../../../test/fixtures/results';
-import { pressButtons } from '../../../../test/pressButtons';
+import { pressButtons } from '../../../../test/userActions';
 import { EnterResultScreen } from './EnterResultScreen';
 
 function renderScreen(responses) {

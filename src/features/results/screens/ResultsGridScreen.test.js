@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createPage, renderWithProviders } from '../../../../test';
 import { MARCOS } from '../../../../test/fixtures/matches';
 import { STRAIGHT_SETS } from '../../../../test/fixtures/results';
-import { pressButtons } from '../../../../test/pressButtons';
+import { pressButtons } from '../../../../test/userActions';
 import { ResultsGridScreen } from './ResultsGridScreen';
 
 const RESULT = {

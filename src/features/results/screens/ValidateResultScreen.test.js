@@ -5,7 +5,7 @@ import {
   createValidatedMatch,
   TIEBREAK_SETS,
 } from '../../../../test/fixtures/results';
-import { pressButtons } from '../../../../test/pressButtons';
+import { pressButtons } from '../../../../test/userActions';
 import { ValidateResultScreen } from './ValidateResultScreen';
 
 function renderScreen(responses) {

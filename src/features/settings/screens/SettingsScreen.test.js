@@ -1,6 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { createTestUser, renderWithProviders } from '../../../../test';
+import { pressButton } from '../../../../test/userActions';
 import { selectAppearance } from '../../../store/preferencesSlice';
 import { selectToken } from '../../../store/sessionSlice';
 import { SettingsScreen } from './SettingsScreen';
@@ -41,7 +42,7 @@ test('shows a newly issued recovery code', async () => {
 test('copies the recovery code to the clipboard', async () => {
   await renderSettings();
   await userEvent.press(screen.getByText('Recovery code'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Copy' }));
+  await pressButton('Copy');
   expect(Clipboard.setString).toHaveBeenCalledWith(RECOVERY_CODE);
 });
 

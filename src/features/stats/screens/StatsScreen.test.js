@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../../test';
 import { MARCOS } from '../../../../test/fixtures/matches';
 import { createTestStats } from '../../../../test/fixtures/results';
-import { pressButtons } from '../../../../test/pressButtons';
+import { pressButtons } from '../../../../test/userActions';
 import { StatsScreen } from './StatsScreen';
 
 function renderScreen(statsFields, params) {

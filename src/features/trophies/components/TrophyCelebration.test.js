@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createProblemResponse, renderWithProviders } from '../../../../test';
 import { createTestTrophies } from '../../../../test/fixtures/results';
-import { pressButtons } from '../../../../test/pressButtons';
+import { pressButtons } from '../../../../test/userActions';
 import { TrophyCelebration } from './TrophyCelebration';
 
 // The real component starts an animation that outlives the test.

@@ -1,14 +1,3 @@
-import { expect } from './fixtures';
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Screens below the top one stay in the DOM, so a plain text locator would also find theirs. */
-export function expectVisibleText(page, text) {
-  return expect(page.getByText(text, { exact: true }).filter({ visible: true })).toBeVisible();
-}
-
 export function grantNotificationPermission(page) {
   return page.evaluate(() => {
     window.notificationCenter.permission = 'granted';
