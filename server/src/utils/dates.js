@@ -8,6 +8,11 @@ export function addMilliseconds(instant, durationMs) {
   return new Date(new Date(instant).getTime() + durationMs);
 }
 
+/** `from` and `to` are both included. */
+export function isWithinRange(instant, { from, to }) {
+  return from.getTime() <= instant.getTime() && instant.getTime() <= to.getTime();
+}
+
 /** The UTC date of `instant`, as YYYY-MM-DD. */
 export function toUtcDate(instant) {
   return instant.toISOString().slice(0, 10);

@@ -43,8 +43,7 @@ export async function listAddableCourts(context, { user, matchId }) {
 
   const { bookings, freeSlots } = await listCourtOptions(context, {
     userId: user.id,
-    from: match.scheduledAt,
-    to: match.scheduledAt,
+    startRanges: [{ from: match.scheduledAt, to: match.scheduledAt }],
   });
   const isAtMatchPlace = (court) => isCourtAtPlace(court, match.place);
   const ownCourts = bookings

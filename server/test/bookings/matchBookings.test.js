@@ -40,8 +40,7 @@ async function createBookingWithMatch() {
 function listMorningOptions(user) {
   return listCourtOptions(server.context, {
     userId: user.id,
-    from: getMadridInstant('09:00'),
-    to: getMadridInstant('11:00'),
+    startRanges: [{ from: getMadridInstant('09:00'), to: getMadridInstant('11:00') }],
   });
 }
 
@@ -134,6 +133,22 @@ test('listCourtOptions lists each free time once, on the first free court', asyn
       [getMadridInstant('10:00'), 'Court 2'],
       [getMadridInstant('11:00'), 'Court 1'],
     ],
+  );
+});
+
+test('listCourtOptions leaves out the booked slots of every start range', async () => {
+  const { member } = await createTestClubWithBooking(server);
+  const freeStart = getMadridInstant('10:00', '2030-01-20');
+  const bookedStart = getMadridInstant('10:00');
+
+  const { freeSlots } = await listCourtOptions(server.context, {
+    userId: member.id,
+    startRanges: [freeStart, bookedStart].map((start) => ({ from: start, to: start })),
+  });
+
+  assert.deepEqual(
+    freeSlots.map((slot) => slot.start),
+    [freeStart],
   );
 });
 

@@ -2,17 +2,24 @@ import { queryRows } from '../../database/query.js';
 import { CLOSURE_PERIODS_SQL } from '../courts/closureQueries.js';
 import { COURT_COLUMNS } from '../courts/queries.js';
 
+const OVERLAPS_PERIODS_SQL = 'tstzrange(starts_at, ends_at) && CAST(:periods AS tstzmultirange)';
+
 function parsePeriod(period) {
   return { ...period, start: new Date(period.start), end: new Date(period.end) };
 }
 
-/** Lists the club's courts, each with the active `bookings` and the `closures` within the period. */
-export async function listCourtSchedules(db, { clubId, start, end }) {
+function formatMultirange(periods) {
+  const ranges = periods.map(({ start, end }) => `[${start.toISOString()},${end.toISOString()})`);
+  return `{${ranges.join(',')}}`;
+}
+
+/** Lists the club's courts, each with the active `bookings` and the `closures` within `periods`. */
+export async function listCourtSchedules(db, { clubId, periods }) {
   const courts = await queryRows(
     db,
     `WITH club_closures AS MATERIALIZED (
        ${CLOSURE_PERIODS_SQL}
-       WHERE periods.club_id = :clubId AND tstzrange(starts_at, ends_at) && tstzrange(:start, :end)
+       WHERE periods.club_id = :clubId AND ${OVERLAPS_PERIODS_SQL}
      )
      SELECT ${COURT_COLUMNS},
        (SELECT coalesce(json_agg(booking ORDER BY start), '[]') FROM (
@@ -20,14 +27,14 @@ export async function listCourtSchedules(db, { clubId, start, end }) {
             date_part('epoch', ends_at) * 1000 AS "end"
           FROM bookings
           WHERE court_id = courts.id AND state = 'booked'
-            AND tstzrange(starts_at, ends_at) && tstzrange(:start, :end)
+            AND ${OVERLAPS_PERIODS_SQL}
         ) booking) AS bookings,
        (SELECT coalesce(json_agg(closure ORDER BY start), '[]') FROM club_closures closure
         WHERE courts.id = ANY("courtIds")) AS closures
      FROM courts
      WHERE club_id = :clubId
      ORDER BY sort_order`,
-    { clubId, start, end },
+    { clubId, periods: formatMultirange(periods) },
   );
   return courts.map((court) => ({
     ...court,

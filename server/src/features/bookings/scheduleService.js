@@ -1,6 +1,7 @@
+import { isWithinRange } from '../../utils/dates.js';
 import { memoize } from '../../utils/memoize.js';
 import { assertClubAdmin, assertClubMember } from '../clubs/service.js';
-import { addDays, getDayPeriod, getLocalDay } from '../courts/slots.js';
+import { getDayPeriod, getLocalDay } from '../courts/slots.js';
 import {
   CANCELLATION_CUTOFF_MINUTES,
   getLastBookableDay,
@@ -28,7 +29,7 @@ async function loadClubDay(context, { club, requestedDay, viewerId }) {
   const lastBookableDay = getLastBookableDay(now, timeZone);
   const schedules = await listCourtSchedules(context.db, {
     clubId,
-    ...getDayPeriod(day, timeZone),
+    periods: [getDayPeriod(day, timeZone)],
   });
 
   const courts = schedules.map((court) => {
@@ -92,24 +93,22 @@ export async function getBookingsOverview(context, { clubId, userId, day }) {
   };
 }
 
-/** Lists each free start time of `club` from `from` to `to`, both included, once. */
-export async function listClubFreeSlots(context, { club, from, to }) {
+/** Lists each free start time of `club` within `startRanges` once, in no particular order. */
+export async function listClubFreeSlots(context, { club, startRanges }) {
   const now = context.clock.now();
   const { id: clubId, name: clubName, timeZone } = club;
-  const firstDay = getLocalDay(from, timeZone);
-  const [lastDay] = [getLocalDay(to, timeZone), getLastBookableDay(now, timeZone)].sort();
-  if (lastDay < firstDay) return [];
+  const lastBookableDay = getLastBookableDay(now, timeZone);
+  const rangeDays = startRanges.flatMap(({ from, to }) => [
+    getLocalDay(from, timeZone),
+    getLocalDay(to, timeZone),
+  ]);
+  const days = [...new Set(rangeDays)].filter((day) => day <= lastBookableDay);
+  if (days.length === 0) return [];
 
-  const courts = await listCourtSchedules(context.db, {
-    clubId,
-    start: getDayPeriod(firstDay, timeZone).start,
-    end: getDayPeriod(lastDay, timeZone).end,
-  });
-  const freeSlots = [];
-  for (let day = firstDay; day <= lastDay; day = addDays(day, 1)) {
-    freeSlots.push(...listFreeSlots(courts, { day, timeZone, now }));
-  }
-  return freeSlots
-    .filter((slot) => slot.start >= from && slot.start <= to)
+  const periods = days.map((day) => getDayPeriod(day, timeZone));
+  const courts = await listCourtSchedules(context.db, { clubId, periods });
+  return days
+    .flatMap((day) => listFreeSlots(courts, { day, timeZone, now }))
+    .filter((slot) => startRanges.some((range) => isWithinRange(slot.start, range)))
     .map((slot) => ({ clubId, clubName, timeZone, ...slot }));
 }

@@ -145,15 +145,18 @@ export async function releaseMatchBooking(
   return isReleasable;
 }
 
-/** Lists the user's future bookings that have no match, and the free slots from `from` to `to`. */
-export async function listCourtOptions(context, { userId, from, to }) {
+/**
+ * Lists the user's future bookings that have no match, and the free slots that start within
+ * `startRanges`. Each range is `{ from, to }` and shorter than a day.
+ */
+export async function listCourtOptions(context, { userId, startRanges }) {
   const now = context.clock.now();
   const futureBookings = await listFutureBookings(context.db, { userId, now });
   const freeSlots = [];
   for (const club of await listMemberClubs(context.db, { userId })) {
     const bookingCount = futureBookings.filter(({ clubId }) => clubId === club.id).length;
     if (bookingCount < MAX_FUTURE_BOOKINGS) {
-      freeSlots.push(...(await listClubFreeSlots(context, { club, from, to })));
+      freeSlots.push(...(await listClubFreeSlots(context, { club, startRanges })));
     }
   }
   return {

@@ -34,7 +34,7 @@ function getBookableSlot(court, { start, now }) {
 }
 
 async function assertCourtOpen(db, { court, slot }) {
-  const courts = await listCourtSchedules(db, { clubId: court.clubId, ...slot });
+  const courts = await listCourtSchedules(db, { clubId: court.clubId, periods: [slot] });
   const { closures } = courts.find(({ id }) => id === court.id);
   if (closures.length > 0) {
     throw createProblem('COURT_CLOSED', {
@@ -58,7 +58,7 @@ async function assertBelowBookingLimit(db, { clubId, userId, actorId, now }) {
 async function createSlotTakenProblem(db, { court, start, now }) {
   const { clubId, timeZone } = court;
   const day = getLocalDay(start, timeZone);
-  const courts = await listCourtSchedules(db, { clubId, ...getDayPeriod(day, timeZone) });
+  const courts = await listCourtSchedules(db, { clubId, periods: [getDayPeriod(day, timeZone)] });
   return createProblem('SLOT_TAKEN', {
     alternatives: listNearestFreeSlots(courts, { courtId: court.id, start, day, timeZone, now }),
   });

@@ -1,6 +1,6 @@
-import { DateTime } from 'luxon';
-import { HOUR_MS } from '../../utils/dates.js';
-import { findSharedBlocks, MIN_MATCH_GAP_MS } from '../profile/availability.js';
+import { DAY_MS, HOUR_MS, isWithinRange, MINUTE_MS } from '../../utils/dates.js';
+import { toInstantMs, toWallClockMs } from '../../utils/wallClock.js';
+import { findSharedBlocks, MIN_MATCH_GAP_MS, parseMinutes } from '../profile/availability.js';
 
 const SUGGESTED_TIME_COUNT = 3;
 const MIN_MATCH_DURATION_MS = HOUR_MS;
@@ -27,34 +27,35 @@ function hasMatchLengthBlock(blocks) {
   return findSharedBlocks(blocks, blocks).length > 0;
 }
 
-function getBlockEnd(time, { blocks, timeZone }) {
-  const localTime = DateTime.fromJSDate(time, { zone: timeZone });
-  const clockTime = localTime.toFormat('HH:mm');
+function getBlockEndMs(time, { blocks, timeZone }) {
+  const wallClockMs = toWallClockMs(time.getTime(), timeZone);
+  const weekday = new Date(wallClockMs).getUTCDay();
+  const midnightMs = Math.floor(wallClockMs / DAY_MS) * DAY_MS;
+  const parseTimeMs = (clockTime) => midnightMs + parseMinutes(clockTime) * MINUTE_MS;
   const block = blocks.find(
-    ({ day, start, end }) => day === localTime.weekday % 7 && start <= clockTime && clockTime < end,
+    ({ day, start, end }) =>
+      day === weekday && parseTimeMs(start) <= wallClockMs && wallClockMs < parseTimeMs(end),
   );
   // A start in the hour that daylight saving skips resolves to an instant outside its block.
-  if (!block) {
-    return time;
-  }
-  const [hour, minute] = block.end.split(':').map(Number);
-  return localTime.set({ hour, minute }).toJSDate();
+  return block ? toInstantMs(parseTimeMs(block.end), timeZone) : time.getTime();
+}
+
+/** Returns the possible match starts, `{ from, to }`, from `time` to the end of its block. */
+export function getStartRange(time, schedule) {
+  return { from: time, to: new Date(getBlockEndMs(time, schedule) - MIN_MATCH_DURATION_MS) };
 }
 
 /**
- * Picks three of `freeTimes` (one per occurrence of a block), in time order. A time moves to the
- * first of `courtOptions` that starts later in its block, and times with a court are preferred.
+ * Picks a time in three of `startRanges`, in time order: the start of the first of `courtOptions`
+ * within the range, or else the range's `from`. Ranges with a court are preferred.
  */
-export function selectSuggestedTimes({ freeTimes, courtOptions, blocks, timeZone, busyTimes }) {
+export function selectSuggestedTimes({ startRanges, courtOptions, busyTimes }) {
   const isClear = (start) =>
     busyTimes.every((busyTime) => Math.abs(busyTime - start) >= MIN_MATCH_GAP_MS);
 
-  const candidates = freeTimes.map((time) => {
-    const latestStart = getBlockEnd(time, { blocks, timeZone }) - MIN_MATCH_DURATION_MS;
-    const court = courtOptions.find(
-      ({ start }) => start >= time && start <= latestStart && isClear(start),
-    );
-    return { time: court?.start ?? time, hasCourt: Boolean(court) };
+  const candidates = startRanges.map((range) => {
+    const court = courtOptions.find(({ start }) => isWithinRange(start, range) && isClear(start));
+    return { time: court?.start ?? range.from, hasCourt: Boolean(court) };
   });
 
   return candidates

@@ -24,19 +24,39 @@ export async function listBusyTimes(db, { userId, since, now, states }) {
   return rows.map((row) => row.scheduledAt);
 }
 
-/** Lists recent places and formats, newest first. A booked court counts as its club. */
-export function listRecentMatchTerms(db, { userId, opponentId }) {
-  const condition = opponentId
-    ? `${IS_AGREED} AND :opponentId IN (m.creator_id, m.opponent_id)`
-    : IS_AGREED;
+const OPPONENT_TIMES_SQL = `SELECT scheduled_at FROM (${buildPlayerMatchesSql({
+  playerIdSql: ':opponentId',
+  condition: `m.scheduled_at > :since AND m.state = 'accepted'`,
+})}) m`;
+
+/** Lists the busy times of the user, and the start times of the opponent's accepted matches. */
+export async function listTimesToAvoid(db, { userId, opponentId, since, now }) {
+  const rows = await queryRows(
+    db,
+    opponentId ? `${BUSY_TIMES_SQL} UNION ALL ${OPPONENT_TIMES_SQL}` : BUSY_TIMES_SQL,
+    { userId, opponentId, since, now, states: ['invited', 'accepted'] },
+  );
+  return rows.map((row) => row.scheduledAt);
+}
+
+/**
+ * Lists recent places and formats: those used with `opponentId` first, then newest first. A booked
+ * court counts as its club.
+ */
+export function listRecentMatchTerms(db, { userId, opponentId = null }) {
+  const hasOpponentSql = '(:opponentId IN (m.creator_id, m.opponent_id)) IS TRUE';
+  const conditions = opponentId ? [IS_AGREED, `${IS_AGREED} AND ${hasOpponentSql}`] : [IS_AGREED];
+  const matchesSql = conditions
+    .map((condition) => `(${buildRecentMatchesSql(condition)})`)
+    .join(' UNION ALL ');
   return queryRows(
     db,
     `SELECT m.format, COALESCE(club.name, m.place) AS place
-     FROM (${buildRecentMatchesSql(condition)}) m
+     FROM (${matchesSql}) m
      LEFT JOIN bookings booking ON booking.id = m.booking_id
      LEFT JOIN clubs club ON club.id = booking.club_id
-     ORDER BY m.created_at DESC, m.scheduled_at DESC`,
-    { userId, ...(opponentId && { opponentId }) },
+     ORDER BY ${hasOpponentSql} DESC, m.created_at DESC, m.scheduled_at DESC`,
+    { userId, opponentId },
   );
 }
 

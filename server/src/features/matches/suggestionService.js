@@ -1,16 +1,16 @@
-import { addMilliseconds, DAY_MS, HOUR_MS } from '../../utils/dates.js';
+import { addMilliseconds, HOUR_MS } from '../../utils/dates.js';
 import { listCourtOptions } from '../bookings/service.js';
 import { toPlayerSummary } from '../players/playerSummary.js';
 import { getVisibleUser, listPlayers } from '../players/service.js';
 import { listNextFreeTimes, MIN_MATCH_GAP_MS } from '../profile/availability.js';
 import { toBookingOption } from './courtRules.js';
 import { assertValidMatchTime } from './invitationRules.js';
-import { selectAvailability, selectSuggestedTimes } from './suggestedTimes.js';
+import { getStartRange, selectAvailability, selectSuggestedTimes } from './suggestedTimes.js';
 import {
-  listBusyTimes,
   listFriendsToInvite,
   listRecentMatchTerms,
   listRecentOpponents,
+  listTimesToAvoid,
 } from './suggestionQueries.js';
 
 // More free times than are suggested, so that one with no free court can be skipped.
@@ -24,22 +24,8 @@ function removeDuplicates(items, getKey) {
   );
 }
 
-async function listTimesToAvoid({ db, clock }, { userId, opponentId }) {
-  const now = clock.now();
-  const range = { now, since: addMilliseconds(now, -MIN_MATCH_GAP_MS) };
-  const timeLists = await Promise.all([
-    listBusyTimes(db, { userId, states: ['invited', 'accepted'], ...range }),
-    opponentId ? listBusyTimes(db, { userId: opponentId, states: ['accepted'], ...range }) : [],
-  ]);
-  return timeLists.flat();
-}
-
 async function getLastUsedTerms({ db }, { userId, opponentId }) {
-  const termLists = await Promise.all([
-    opponentId ? listRecentMatchTerms(db, { userId, opponentId }) : [],
-    listRecentMatchTerms(db, { userId }),
-  ]);
-  const terms = termLists.flat();
+  const terms = await listRecentMatchTerms(db, { userId, opponentId });
   return {
     place: terms.find(({ place }) => place !== null)?.place ?? null,
     format: terms[0]?.format ?? 'bo3',
@@ -49,9 +35,10 @@ async function getLastUsedTerms({ db }, { userId, opponentId }) {
 export async function getMatchSuggestions(context, { user, opponentId }) {
   const now = context.clock.now();
   const { id: userId, timeZone } = user;
+  const since = addMilliseconds(now, -MIN_MATCH_GAP_MS);
   const [opponent, busyTimes, lastUsedTerms] = await Promise.all([
     opponentId ? getVisibleUser(context, { userId: opponentId, viewerId: userId }) : null,
-    listTimesToAvoid(context, { userId, opponentId }),
+    listTimesToAvoid(context.db, { userId, opponentId, since, now }),
     getLastUsedTerms(context, { userId, opponentId }),
   ]);
 
@@ -61,13 +48,10 @@ export async function getMatchSuggestions(context, { user, opponentId }) {
   });
   const schedule = { blocks, timeZone, busyTimes };
   const freeTimes = listNextFreeTimes({ ...schedule, now, count: CANDIDATE_TIME_COUNT });
-  const { bookings, freeSlots } = await listCourtOptions(context, {
-    userId,
-    from: now,
-    to: addMilliseconds(freeTimes.at(-1) ?? now, DAY_MS),
-  });
+  const startRanges = freeTimes.map((time) => getStartRange(time, schedule));
+  const { bookings, freeSlots } = await listCourtOptions(context, { userId, startRanges });
   const courtOptions = [...bookings, ...freeSlots];
-  const times = selectSuggestedTimes({ ...schedule, freeTimes, courtOptions });
+  const times = selectSuggestedTimes({ startRanges, courtOptions, busyTimes });
 
   return {
     opponent: opponent && toPlayerSummary(opponent),
@@ -84,11 +68,10 @@ export async function getMatchSuggestions(context, { user, opponentId }) {
 /** Lists, for each of the user's clubs, the free slot nearest to `scheduledAt` within an hour. */
 export async function listMatchCourts(context, { user, scheduledAt }) {
   assertValidMatchTime({ scheduledAt, now: context.clock.now(), isPastAllowed: true });
-  const { freeSlots } = await listCourtOptions(context, {
-    userId: user.id,
-    from: addMilliseconds(scheduledAt, -HOUR_MS),
-    to: addMilliseconds(scheduledAt, HOUR_MS),
-  });
+  const startRanges = [
+    { from: addMilliseconds(scheduledAt, -HOUR_MS), to: addMilliseconds(scheduledAt, HOUR_MS) },
+  ];
+  const { freeSlots } = await listCourtOptions(context, { userId: user.id, startRanges });
   const getOffsetMs = (slot) => Math.abs(slot.start - scheduledAt);
   const nearestFirst = freeSlots.toSorted(
     (first, second) => getOffsetMs(first) - getOffsetMs(second),

@@ -10,7 +10,7 @@ const MIN_NOTICE_MS = 2 * HOUR_MS;
 export const MIN_MATCH_GAP_MS = 2 * HOUR_MS;
 const FREE_TIME_SEARCH_DAYS = 35;
 
-function parseMinutes(time) {
+export function parseMinutes(time) {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
