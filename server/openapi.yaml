@@ -4133,31 +4133,25 @@ components:
           type: string
           maxLength: 2000
           nullable: true
-    EventSummary:
+    EventPin:
       type: object
       required:
         - id
         - clubId
         - clubName
-        - city
         - timeZone
         - kind
         - title
         - startsAt
-        - endsAt
         - status
         - lat
         - lon
-        - distanceKm
-        - isSaved
       properties:
         id:
           $ref: '#/components/schemas/Id'
         clubId:
           $ref: '#/components/schemas/Id'
         clubName:
-          type: string
-        city:
           type: string
         timeZone:
           type: string
@@ -4167,10 +4161,6 @@ components:
           type: string
         startsAt:
           $ref: '#/components/schemas/Instant'
-        endsAt:
-          type: string
-          format: date-time
-          nullable: true
         status:
           type: string
           enum:
@@ -4182,12 +4172,28 @@ components:
           type: number
         lon:
           type: number
-        distanceKm:
-          type: number
-          nullable: true
-          description: Null without coordinates.
-        isSaved:
-          type: boolean
+    EventSummary:
+      allOf:
+        - $ref: '#/components/schemas/EventPin'
+        - type: object
+          required:
+            - city
+            - endsAt
+            - distanceKm
+            - isSaved
+          properties:
+            city:
+              type: string
+            endsAt:
+              type: string
+              format: date-time
+              nullable: true
+            distanceKm:
+              type: number
+              nullable: true
+              description: Null without coordinates.
+            isSaved:
+              type: boolean
     ClubEvent:
       allOf:
         - $ref: '#/components/schemas/EventSummary'
@@ -4268,7 +4274,7 @@ components:
         events:
           type: array
           items:
-            $ref: '#/components/schemas/EventSummary'
+            $ref: '#/components/schemas/EventPin'
         hasMoreEvents:
           type: boolean
         clubs:
@@ -4282,7 +4288,6 @@ components:
               - city
               - lat
               - lon
-              - distanceKm
             properties:
               id:
                 $ref: '#/components/schemas/Id'
@@ -4295,8 +4300,6 @@ components:
               lat:
                 type: number
               lon:
-                type: number
-              distanceKm:
                 type: number
     HomeEventsSections:
       type: object

@@ -196,38 +196,30 @@ components:
           maxLength: 120
           description: Goes with `lat` and `lon`. Without them the event is at the club.
         signupUrl: { type: string, maxLength: 2000, nullable: true }
-    EventSummary:
+    EventPin:
       type: object
-      required:
-        - id
-        - clubId
-        - clubName
-        - city
-        - timeZone
-        - kind
-        - title
-        - startsAt
-        - endsAt
-        - status
-        - lat
-        - lon
-        - distanceKm
-        - isSaved
+      required: [id, clubId, clubName, timeZone, kind, title, startsAt, status, lat, lon]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         clubId: { $ref: '#/components/schemas/Id' }
         clubName: { type: string }
-        city: { type: string }
         timeZone: { type: string }
         kind: { $ref: '#/components/schemas/EventKind' }
         title: { type: string }
         startsAt: { $ref: '#/components/schemas/Instant' }
-        endsAt: { type: string, format: date-time, nullable: true }
         status: { type: string, enum: [upcoming, running, ended, cancelled] }
         lat: { type: number }
         lon: { type: number }
-        distanceKm: { type: number, nullable: true, description: Null without coordinates. }
-        isSaved: { type: boolean }
+    EventSummary:
+      allOf:
+        - $ref: '#/components/schemas/EventPin'
+        - type: object
+          required: [city, endsAt, distanceKm, isSaved]
+          properties:
+            city: { type: string }
+            endsAt: { type: string, format: date-time, nullable: true }
+            distanceKm: { type: number, nullable: true, description: Null without coordinates. }
+            isSaved: { type: boolean }
     ClubEvent:
       allOf:
         - $ref: '#/components/schemas/EventSummary'
@@ -271,13 +263,13 @@ components:
       type: object
       required: [events, hasMoreEvents, clubs]
       properties:
-        events: { type: array, items: { $ref: '#/components/schemas/EventSummary' } }
+        events: { type: array, items: { $ref: '#/components/schemas/EventPin' } }
         hasMoreEvents: { type: boolean }
         clubs:
           type: array
           items:
             type: object
-            required: [id, name, address, city, lat, lon, distanceKm]
+            required: [id, name, address, city, lat, lon]
             properties:
               id: { $ref: '#/components/schemas/Id' }
               name: { type: string }
@@ -285,7 +277,6 @@ components:
               city: { type: string }
               lat: { type: number }
               lon: { type: number }
-              distanceKm: { type: number }
     HomeEventsSections:
       type: object
       required: [events]

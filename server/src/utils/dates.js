@@ -18,6 +18,14 @@ export function toUtcDate(instant) {
   return instant.toISOString().slice(0, 10);
 }
 
+// A response can have hundreds of instants but few distinct ones, and formatting a Date is slow.
+const formatTimestamp = memoize((timestampMs) => new Date(timestampMs).toISOString());
+
+/** The same as `instant.toISOString()`. */
+export function formatInstant(instant) {
+  return formatTimestamp(instant.getTime());
+}
+
 // Constructing a formatter costs far more than using one.
 const getFormatter = memoize((key) => {
   const [locale, timeZone] = key.split(' ');

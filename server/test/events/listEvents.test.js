@@ -235,4 +235,19 @@ describe('GET /event-map', () => {
       [event.id, club.id],
     );
   });
+
+  for (const [eventCount, expectedHasMoreEvents] of [
+    [200, false],
+    [201, true],
+  ]) {
+    it(`returns 200 of ${eventCount} events with hasMoreEvents ${expectedHasMoreEvents}`, async () => {
+      await postEvent('Open');
+      const { id: _id, gridCell: _gridCell, ...columns } = await server.db('events').first();
+      await server.db('events').insert(Array(eventCount - 1).fill(columns));
+
+      const { body } = await server.requestAs(player).get('/event-map').expect(200);
+
+      assert.deepEqual([body.events.length, body.hasMoreEvents], [200, expectedHasMoreEvents]);
+    });
+  }
 });

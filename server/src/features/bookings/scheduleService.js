@@ -1,5 +1,4 @@
-import { isWithinRange } from '../../utils/dates.js';
-import { memoize } from '../../utils/memoize.js';
+import { formatInstant, isWithinRange } from '../../utils/dates.js';
 import { assertClubAdmin, assertClubMember } from '../clubs/service.js';
 import { getDayPeriod, getLocalDay } from '../courts/slots.js';
 import {
@@ -17,10 +16,6 @@ import {
   listSlotUsage,
 } from './slotStatus.js';
 
-// A day has hundreds of slot boundaries but few distinct ones, and formatting a Date is slow.
-const formatTimestamp = memoize((timestampMs) => new Date(timestampMs).toISOString());
-const formatBoundary = (instant) => formatTimestamp(instant.getTime());
-
 /** Loads one day (by default today) of `club`. Each court has its `slotUsage` and API `slots`. */
 async function loadClubDay(context, { club, requestedDay, viewerId }) {
   const now = context.clock.now();
@@ -35,8 +30,8 @@ async function loadClubDay(context, { club, requestedDay, viewerId }) {
   const courts = schedules.map((court) => {
     const slotUsage = listSlotUsage(court, day, timeZone);
     const slots = slotUsage.map((slot) => ({
-      start: formatBoundary(slot.start),
-      end: formatBoundary(slot.end),
+      start: formatInstant(slot.start),
+      end: formatInstant(slot.end),
       status: getSlotStatus(slot, { viewerId, now, isDayBookable: day <= lastBookableDay }),
       closureLabel: slot.closure?.label,
     }));
@@ -84,8 +79,8 @@ export async function getBookingsOverview(context, { clubId, userId, day }) {
       bookings: bookings.map((booking) => ({
         id: booking.id,
         userId: booking.userId,
-        start: formatBoundary(booking.start),
-        end: formatBoundary(booking.end),
+        start: formatInstant(booking.start),
+        end: formatInstant(booking.end),
         memberName: namesById.get(booking.userId),
       })),
       closures,

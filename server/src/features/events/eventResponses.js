@@ -1,3 +1,5 @@
+import { formatInstant } from '../../utils/dates.js';
+
 export function getEventStatus(event, now) {
   if (event.isCancelled) {
     return 'cancelled';
@@ -8,20 +10,26 @@ export function getEventStatus(event, now) {
   return event.startsAt <= now ? 'running' : 'upcoming';
 }
 
-export function toEventSummary(event, now) {
+export function toEventPin(event, now) {
   return {
     id: event.id,
     clubId: event.clubId,
     clubName: event.clubName,
-    city: event.city,
     timeZone: event.timeZone,
     kind: event.kind,
     title: event.title,
-    startsAt: event.startsAt,
-    endsAt: event.endsAt,
+    startsAt: formatInstant(event.startsAt),
     status: getEventStatus(event, now),
     lat: event.lat,
     lon: event.lon,
+  };
+}
+
+export function toEventSummary(event, now) {
+  return {
+    ...toEventPin(event, now),
+    city: event.city,
+    endsAt: event.endsAt,
     distanceKm: event.distanceKm,
     isSaved: event.isSaved,
   };

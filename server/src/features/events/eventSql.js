@@ -11,9 +11,12 @@ export const IS_SAVED_SQL = `EXISTS (
 
 export const IS_VISIBLE_SQL = `(NOT e.is_cancelled OR ${IS_SAVED_SQL})`;
 
+export const PIN_COLUMNS_SQL = `
+  e.id, e.club_id, c.name AS club_name, c.time_zone, e.kind, e.title, e.starts_at, e.listed_until,
+  e.is_cancelled, e.lat, e.lon`;
+
 export const SUMMARY_COLUMNS_SQL = `
-  e.id, e.club_id, c.name AS club_name, c.city, c.time_zone, e.kind, e.title, e.starts_at,
-  e.ends_at, e.listed_until, e.is_cancelled, e.lat, e.lon,
+  ${PIN_COLUMNS_SQL}, c.city, e.ends_at,
   distance_km(:viewerLat, :viewerLon, e.lat, e.lon) AS distance_km, ${IS_SAVED_SQL} AS is_saved`;
 
 export const DETAIL_COLUMNS_SQL = `

@@ -7,7 +7,6 @@ import {
   IS_IN_AREA_SQL,
   IS_SAVED_SQL,
   IS_VISIBLE_SQL,
-  SUMMARY_COLUMNS_SQL,
 } from './eventSql.js';
 
 // Days are compared in each club's time zone, which is the zone that the event is shown in.
@@ -39,7 +38,7 @@ function buildSearchFilter({ viewer, now, kind, dayRange, text, after }) {
 }
 
 /** Reads at most one page of running and one of upcoming events from each grid cell. */
-export function searchNearbyEvents(db, { viewer, radiusKm, limit, ...filters }) {
+export function searchNearbyEvents(db, { columnsSql, viewer, radiusKm, limit, ...filters }) {
   const { condition, bindings } = buildSearchFilter({ viewer, ...filters });
   // The subselects hide `limit` and `gridCells` from the planner. It assumes that every cell is
   // sparse, and with a known limit it would sort a dense cell instead of reading it in index order.
@@ -50,7 +49,7 @@ export function searchNearbyEvents(db, { viewer, radiusKm, limit, ...filters }) 
     ORDER BY e.starts_at, e.id LIMIT (SELECT CAST(:limit AS integer)))`;
   return queryRows(
     db,
-    `SELECT ${SUMMARY_COLUMNS_SQL}
+    `SELECT ${columnsSql}
      FROM (
        SELECT e.* FROM unnest((SELECT CAST(:gridCells AS integer[]))) cell CROSS JOIN LATERAL (
          ${buildCellSelect('tstzrange(e.starts_at, e.listed_until) @> CAST(:now AS timestamptz)')}
@@ -63,11 +62,11 @@ export function searchNearbyEvents(db, { viewer, radiusKm, limit, ...filters }) 
   );
 }
 
-export function searchSavedEvents(db, { limit, ...filters }) {
+export function searchSavedEvents(db, { columnsSql, limit, ...filters }) {
   const { condition, bindings } = buildSearchFilter(filters);
   return queryRows(
     db,
-    `SELECT ${SUMMARY_COLUMNS_SQL}
+    `SELECT ${columnsSql}
      FROM events e JOIN clubs c ON c.id = e.club_id
      WHERE ${IS_SAVED_SQL} AND e.listed_until > :now AND ${condition}
      ORDER BY e.starts_at, e.id LIMIT :limit`,
@@ -90,11 +89,10 @@ export function findNearestEventLocation(db, { viewer, radiusKm, ...filters }) {
 export function listClubsInRadius(db, { viewer, radiusKm, limit }) {
   return queryRows(
     db,
-    `SELECT c.id, c.name, c.address, c.city, c.lat, c.lon,
-       distance_km(:lat, :lon, c.lat, c.lon) AS distance_km
+    `SELECT c.id, c.name, c.address, c.city, c.lat, c.lon
      FROM clubs c
      WHERE ${buildWithinRadiusCondition('c')}
-     ORDER BY distance_km, c.id LIMIT :limit`,
+     ORDER BY distance_km(:lat, :lon, c.lat, c.lon), c.id LIMIT :limit`,
     { ...buildRadiusBindings({ ...viewer, radiusKm }), limit },
   );
 }

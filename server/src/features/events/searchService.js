@@ -1,7 +1,8 @@
 import { buildPage, decodeCursor } from '../../database/paging.js';
 import { normalizeSearchText } from '../../utils/text.js';
 import { parseCoordinates } from './eventInput.js';
-import { toEventSummary } from './eventResponses.js';
+import { toEventPin, toEventSummary } from './eventResponses.js';
+import { PIN_COLUMNS_SQL, SUMMARY_COLUMNS_SQL } from './eventSql.js';
 import { calculateDayRange } from './eventTimes.js';
 import {
   findNearestEventLocation,
@@ -32,14 +33,23 @@ function buildSearch(context, { user, filters }) {
   };
 }
 
+async function searchEvents({ db }, search) {
+  if (search.isSavedOnly) {
+    return searchSavedEvents(db, search);
+  }
+  return search.hasCoordinates ? searchNearbyEvents(db, search) : [];
+}
+
 export async function listEvents(context, { user, filters, cursor, limit }) {
   const search = buildSearch(context, { user, filters });
   const after = decodeCursor(cursor, ['instant', 'uuid']);
-  if (!search.hasCoordinates && !search.isSavedOnly) {
-    return { items: [], nextCursor: null };
-  }
-  const searchEvents = search.isSavedOnly ? searchSavedEvents : searchNearbyEvents;
-  return buildPage(await searchEvents(context.db, { ...search, after, limit: limit + 1 }), {
+  const events = await searchEvents(context, {
+    ...search,
+    columnsSql: SUMMARY_COLUMNS_SQL,
+    after,
+    limit: limit + 1,
+  });
+  return buildPage(events, {
     limit,
     getCursorValues: (event) => [event.startsAt, event.id],
     mapRow: (event) => toEventSummary(event, search.now),
@@ -63,12 +73,16 @@ export async function getNearestEvent(context, { user, filters }) {
 }
 
 export async function getEventMap(context, { user, filters }) {
-  const { viewer, radiusKm, hasCoordinates, isSavedOnly } = buildSearch(context, { user, filters });
-  const [eventPage, clubs] = await Promise.all([
-    listEvents(context, { user, filters, limit: MAX_MAP_EVENTS }),
-    hasCoordinates && !isSavedOnly
-      ? listClubsInRadius(context.db, { viewer, radiusKm, limit: MAX_MAP_CLUBS })
+  const search = buildSearch(context, { user, filters });
+  const [events, clubs] = await Promise.all([
+    searchEvents(context, { ...search, columnsSql: PIN_COLUMNS_SQL, limit: MAX_MAP_EVENTS + 1 }),
+    search.hasCoordinates && !search.isSavedOnly
+      ? listClubsInRadius(context.db, { ...search, limit: MAX_MAP_CLUBS })
       : [],
   ]);
-  return { events: eventPage.items, hasMoreEvents: eventPage.nextCursor !== null, clubs };
+  return {
+    events: events.slice(0, MAX_MAP_EVENTS).map((event) => toEventPin(event, search.now)),
+    hasMoreEvents: events.length > MAX_MAP_EVENTS,
+    clubs,
+  };
 }

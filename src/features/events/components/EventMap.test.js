@@ -17,7 +17,6 @@ const getEventMap = {
       city: 'Getafe',
       lat: 40.3,
       lon: -3.73,
-      distanceKm: 13,
     },
   ],
 };
