@@ -1,5 +1,4 @@
-import { useSubmit } from '../../hooks';
-import { useConfirmation } from '../overlays/OverlayProvider';
+import { useConfirmedSubmit } from '../overlays/useConfirmedSubmit';
 import { Button } from './Button';
 
 /**
@@ -7,14 +6,8 @@ import { Button } from './Button';
  * `confirmation` is `{ title, message, isDestructive = true }`.
  */
 export function ConfirmedButton({ label, confirmation, onConfirm, ...buttonProps }) {
-  const requestConfirmation = useConfirmation();
-  const { submit, isPending } = useSubmit(onConfirm);
+  const buildConfirmation = () => ({ confirmLabel: label, isDestructive: true, ...confirmation });
+  const { submit, isPending } = useConfirmedSubmit(buildConfirmation, onConfirm);
 
-  async function handlePress() {
-    if (await requestConfirmation({ confirmLabel: label, isDestructive: true, ...confirmation })) {
-      submit();
-    }
-  }
-
-  return <Button label={label} isPending={isPending} onPress={handlePress} {...buttonProps} />;
+  return <Button label={label} isPending={isPending} onPress={submit} {...buttonProps} />;
 }

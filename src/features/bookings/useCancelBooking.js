@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCancelBookingMutation } from '../../api';
-import { showSuccessToast, useConfirmation } from '../../components';
-import { useSubmit } from '../../hooks';
+import { showSuccessToast, useConfirmedSubmit } from '../../components';
 import { joinDetails } from '../../utils';
 import { formatSlotPeriod } from './bookingText';
 
@@ -16,29 +15,25 @@ function getConsequenceKey({ matchId, opponentName }) {
 /** Cancels the player's own `booking` after a confirmation that states what it does to a match. */
 export function useCancelBooking(booking, { onCancelled } = {}) {
   const { t } = useTranslation('bookings');
-  const requestConfirmation = useConfirmation();
   const [cancelBooking] = useCancelBookingMutation();
 
-  const { submit, isPending } = useSubmit(async () => {
-    await cancelBooking({ id: booking.id, body: {} }).unwrap();
-    showSuccessToast(t('cancel.done'));
-    onCancelled?.();
-  });
-
-  async function confirmCancellation() {
+  function buildConfirmation() {
     const summary = joinDetails(booking.courtName, formatSlotPeriod(booking));
     const consequence = t(getConsequenceKey(booking), { name: booking.opponentName });
-    const isConfirmed = await requestConfirmation({
+    return {
       title: t('cancel.title'),
       message: `${summary}\n${consequence}`,
       confirmLabel: t('cancel.confirm'),
       cancelLabel: t('cancel.keep'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await submit();
-    }
+    };
   }
 
-  return { confirmCancellation, isPending };
+  const { submit, isPending } = useConfirmedSubmit(buildConfirmation, async () => {
+    await cancelBooking({ id: booking.id, body: {} }).unwrap();
+    showSuccessToast(t('cancel.done'));
+    onCancelled?.();
+  });
+
+  return { confirmCancellation: submit, isPending };
 }

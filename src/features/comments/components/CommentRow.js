@@ -1,28 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteCommentMutation } from '../../../api';
-import { IconButton, useConfirmation } from '../../../components';
-import { useCurrentUser, useSubmit } from '../../../hooks';
+import { IconButton, useConfirmedSubmit } from '../../../components';
+import { useCurrentUser } from '../../../hooks';
 import { formatElapsedTime } from '../../../utils';
 import { PlayerMenuButton } from '../../safety';
 import { CommentLayout } from './CommentLayout';
 
 function DeleteCommentButton({ comment }) {
   const { t } = useTranslation('comments');
-  const requestConfirmation = useConfirmation();
   const [deleteComment] = useDeleteCommentMutation();
-  const { submit, isPending } = useSubmit(() => deleteComment({ id: comment.id }).unwrap());
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+  function buildConfirmation() {
+    return {
       title: t('delete.title'),
       message: comment.text,
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await submit();
-    }
+    };
   }
+
+  const { submit, isPending } = useConfirmedSubmit(buildConfirmation, () =>
+    deleteComment({ id: comment.id }).unwrap(),
+  );
 
   return (
     <IconButton
@@ -30,7 +29,7 @@ function DeleteCommentButton({ comment }) {
       label={t('delete.label')}
       variant="plain"
       isPending={isPending}
-      onPress={confirmDeletion}
+      onPress={submit}
     />
   );
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCancelEventMutation } from '../../../api';
-import { IconButton, OptionSheet, showSuccessToast, useConfirmation } from '../../../components';
-import { useSubmit } from '../../../hooks';
+import { IconButton, OptionSheet, showSuccessToast, useConfirmedSubmit } from '../../../components';
 import { useDisclosure } from '../../../utils';
 import { isEventOpen } from '../eventDates';
 
@@ -17,27 +16,26 @@ export function EventMenuButton({ event, canManage, variant }) {
   const { t } = useTranslation('events');
   const navigation = useNavigation();
   const sheet = useDisclosure();
-  const requestConfirmation = useConfirmation();
   const [cancelEvent] = useCancelEventMutation();
   const { id: eventId, clubId, title } = event;
 
-  const { submit: submitCancellation, isPending } = useSubmit(async () => {
-    await cancelEvent({ id: eventId }).unwrap();
-    showSuccessToast(t('cancel.done'));
-  });
-
-  async function confirmCancellation() {
-    const isConfirmed = await requestConfirmation({
+  function buildConfirmation() {
+    return {
       title: t('cancel.title', { title }),
       message: t('cancel.message', { count: event.saveCount }),
       confirmLabel: t('cancel.confirm'),
       cancelLabel: t('cancel.keep'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await submitCancellation();
-    }
+    };
   }
+
+  const { submit: confirmCancellation, isPending } = useConfirmedSubmit(
+    buildConfirmation,
+    async () => {
+      await cancelEvent({ id: eventId }).unwrap();
+      showSuccessToast(t('cancel.done'));
+    },
+  );
 
   const actions = {
     edit: { icon: 'pencil', onSelect: () => navigation.push('EditEvent', { clubId, eventId }) },

@@ -5,10 +5,10 @@ import {
   ListGroup,
   ListRow,
   showSuccessToast,
-  useConfirmation,
+  useConfirmedSubmit,
   useHaptics,
 } from '../../../components';
-import { useCurrentUser, useSubmit } from '../../../hooks';
+import { useCurrentUser } from '../../../hooks';
 import { formatDate, joinDetails } from '../../../utils';
 import { formatCourtSlot, isInPast } from '../matchDisplay';
 import { buildCourtFields, getCourtKey } from '../schedule/matchDraft';
@@ -33,28 +33,24 @@ export function AddableCourts({ match }) {
 function AddableCourtRow({ matchId, court }) {
   const { t } = useTranslation('matches');
   const { triggerSuccess } = useHaptics();
-  const requestConfirmation = useConfirmation();
   const [addMatchCourt] = useAddMatchCourtMutation();
   const textKey = court.bookingId ? 'addCourt.ownBooking' : 'addCourt.freeSlot';
 
-  const { submit, isPending } = useSubmit(async () => {
-    await addMatchCourt({ id: matchId, body: buildCourtFields(court) }).unwrap();
-    triggerSuccess();
-    showSuccessToast(t('addCourt.success'));
-  });
-
-  async function handlePress() {
+  function buildConfirmation() {
     const date = formatDate(court.start, { timeZone: court.timeZone });
-    const isConfirmed = await requestConfirmation({
+    return {
       title: t(`${textKey}.confirmTitle`),
       message: `${joinDetails(court.clubName, date)}\n${formatCourtSlot(court)}`,
       confirmLabel: t(`${textKey}.confirmLabel`),
       cancelLabel: t('actions.goBack'),
-    });
-    if (isConfirmed) {
-      await submit();
-    }
+    };
   }
+
+  const { submit, isPending } = useConfirmedSubmit(buildConfirmation, async () => {
+    await addMatchCourt({ id: matchId, body: buildCourtFields(court) }).unwrap();
+    triggerSuccess();
+    showSuccessToast(t('addCourt.success'));
+  });
 
   return (
     <ListRow
@@ -62,7 +58,7 @@ function AddableCourtRow({ matchId, court }) {
       title={t(`${textKey}.label`)}
       subtitle={joinDetails(court.clubName, court.courtName)}
       isDisabled={isPending}
-      onPress={handlePress}
+      onPress={submit}
     />
   );
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBlockPlayerMutation } from '../../../api';
-import { IconButton, OptionSheet, showSuccessToast, useConfirmation } from '../../../components';
-import { useSubmit } from '../../../hooks';
+import { IconButton, OptionSheet, showSuccessToast, useConfirmedSubmit } from '../../../components';
 import { getFirstName, useDisclosure } from '../../../utils';
 
 /** Offers to block `player`, and to report them or, with `subjectType`, what they wrote. */
@@ -16,27 +15,23 @@ export function PlayerMenuButton({
   const { t } = useTranslation('safety');
   const navigation = useNavigation();
   const sheet = useDisclosure();
-  const requestConfirmation = useConfirmation();
   const [blockPlayer] = useBlockPlayerMutation();
   const name = getFirstName(player);
 
-  const { submit: submitBlock, isPending } = useSubmit(async () => {
-    await blockPlayer({ userId: player.id }).unwrap();
-    showSuccessToast(t('block.success', { name }));
-    onBlocked?.();
-  });
-
-  async function confirmBlock() {
-    const isConfirmed = await requestConfirmation({
+  function buildConfirmation() {
+    return {
       title: t('block.title', { name }),
       message: t('block.message'),
       confirmLabel: t('block.confirm'),
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await submitBlock();
-    }
+    };
   }
+
+  const { submit: confirmBlock, isPending } = useConfirmedSubmit(buildConfirmation, async () => {
+    await blockPlayer({ userId: player.id }).unwrap();
+    showSuccessToast(t('block.success', { name }));
+    onBlocked?.();
+  });
 
   const handlerByOption = {
     report: () => navigation.navigate('Report', { subjectType, subjectId }),

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  Button,
+  ConfirmedButton,
   ListGroup,
   ListRow,
   Screen,
   SectionLabel,
   Segments,
-  useConfirmation,
 } from '../../../components';
-import { useCurrentUser, useSubmit } from '../../../hooks';
+import { useCurrentUser } from '../../../hooks';
 import { LANGUAGES } from '../../../i18n';
 import { useServices } from '../../../services';
 import { selectAppearance, setAppearance, setLanguage } from '../../../store/preferencesSlice';
@@ -32,27 +31,19 @@ function PreferenceSegments({ name, values, value, onChange }) {
 
 function SignOutButton() {
   const { t } = useTranslation('settings');
-  const requestConfirmation = useConfirmation();
-  const { submit: signOut, isPending } = useSubmit(useSignOut());
-
-  async function confirmSignOut() {
-    const isConfirmed = await requestConfirmation({
-      title: t('signOut.title'),
-      message: t('signOut.message'),
-      confirmLabel: t('signOut.action'),
-    });
-    if (isConfirmed) {
-      await signOut();
-    }
-  }
+  const signOut = useSignOut();
 
   return (
-    <Button
+    <ConfirmedButton
       label={t('signOut.action')}
       icon="logout"
       variant="secondary"
-      isPending={isPending}
-      onPress={confirmSignOut}
+      confirmation={{
+        title: t('signOut.title'),
+        message: t('signOut.message'),
+        isDestructive: false,
+      }}
+      onConfirm={signOut}
     />
   );
 }
