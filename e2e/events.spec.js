@@ -113,15 +113,15 @@ test('the empty state widens to the nearest event', async ({ createPlayer, openA
 
 test('a trip lists another city and keeps the profile', async ({ createPlayer, openApp }) => {
   await createEvent(club);
-  const traveller = await createPlayer({ city: 'Barcelona' });
-  const page = await openApp(traveller, EVENTS_PATH);
+  const distantPlayer = await createPlayer({ city: 'Barcelona' });
+  const page = await openApp(distantPlayer, EVENTS_PATH);
 
   await getButton(page, /^Barcelona/).click();
   await page.getByRole('searchbox').fill('getafe');
   await getButton(page, /^Getafe/).click();
 
   await expect(getEventItem(page)).toBeVisible();
-  expect((await traveller.api.get('/me')).city).toBe('Barcelona');
+  expect((await distantPlayer.api.get('/me')).city).toBe('Barcelona');
 });
 
 test('Retry loads a sign-up page that failed', async ({ openApp }) => {

@@ -28,7 +28,7 @@ function respondWithServerError(route) {
   return route.fulfill({ status: 500, json: { status: 500, code: 'INTERNAL_ERROR' } });
 }
 
-function neverRespond() {}
+function leaveRequestPending() {}
 
 async function fillCacheThenGoOffline({ page, openScreen }) {
   await openScreen();
@@ -52,7 +52,7 @@ export const POPULATED_VARIANTS = {
 export const STATE_VARIANTS = {
   loading: {
     keepsRequestsPending: true,
-    setUp: ({ page }) => routeApiRequests(page, neverRespond),
+    setUp: ({ page }) => routeApiRequests(page, leaveRequestPending),
   },
   error: { setUp: ({ page }) => routeApiRequests(page, respondWithServerError) },
   offline: { contextOptions: { colorScheme: 'dark' }, setUp: fillCacheThenGoOffline },

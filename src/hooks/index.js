@@ -5,6 +5,6 @@ export { useIsOffline } from './useIsOffline';
 export { useOpenTab } from './useOpenTab';
 export { usePendingLink, usePendingLinkListener, useSetPendingLink } from './usePendingLink';
 export { useScreenRefresh } from './useScreenRefresh';
-export { SocketContext, useSocket, useSocketEvent } from './useSocket';
+export { SocketContext, useSocket } from './useSocket';
 export { useSocketRoom } from './useSocketRoom';
 export { useSubmit } from './useSubmit';

@@ -85,10 +85,10 @@ describe('the daily digest', () => {
   });
 
   it('skips a player of the same city whose radius is too small', async () => {
-    const neighbour = await createTestUser(server, { city: 'Getafe', radiusKm: 5 });
+    const playerOutsideRadius = await createTestUser(server, { city: 'Getafe', radiusKm: 5 });
     await createTestEvent(server, { club });
 
-    assert.deepEqual(await listDigests(FIRST_DIGEST_TIME, neighbour), []);
+    assert.deepEqual(await listDigests(FIRST_DIGEST_TIME, playerOutsideRadius), []);
   });
 
   it('skips a player who muted nearbyEvent', async () => {

@@ -1,2 +1,1 @@
-export { useListClubsInfiniteQuery } from './api';
 export { ClubCover } from './components/ClubCover';

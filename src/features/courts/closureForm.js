@@ -21,9 +21,9 @@ export const closureSchema = yup.object({
 
 /** Starts the closure on the morning of `day`, or at the next whole hour when that has passed. */
 export function getClosureFormValues({ day, timeZone }) {
-  const morning = createMoment(day, timeZone).startOf('day').hour(DEFAULT_START_HOUR);
+  const defaultStart = createMoment(day, timeZone).startOf('day').hour(DEFAULT_START_HOUR);
   const nextHour = createMoment(Date.now(), timeZone).startOf('hour').add(1, 'hour');
-  const start = morning.isAfter(nextHour) ? morning : nextHour;
+  const start = defaultStart.isAfter(nextHour) ? defaultStart : nextHour;
   return {
     label: '',
     courtIds: [],

@@ -6,9 +6,9 @@ const eventAreaSlice = createSlice({
   initialState: { tripCity: null, km: null },
   reducers: {
     setTripCity: (_state, { payload }) => ({ tripCity: payload, km: null }),
-    setKm: (state, { payload }) => ({ ...state, km: payload }),
+    setDistanceKm: (state, { payload }) => ({ ...state, km: payload }),
   },
 });
 
-export const { setKm, setTripCity } = eventAreaSlice.actions;
+export const { setDistanceKm, setTripCity } = eventAreaSlice.actions;
 export const eventAreaReducer = eventAreaSlice.reducer;

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useCurrentUser } from '../../hooks';
 import { listRadiusOptions, useRadiusUpdate } from '../profile';
-import { setKm, setTripCity } from './eventAreaSlice';
+import { setDistanceKm, setTripCity } from './eventAreaSlice';
 
 export const MAX_DISTANCE_KM = 200;
 
@@ -10,7 +10,7 @@ export function useEventArea() {
   const dispatch = useDispatch();
   const user = useCurrentUser();
   const { tripCity, km: selectedKm } = useSelector((state) => state.eventArea);
-  const radiusUpdate = useRadiusUpdate({ onUpdated: () => dispatch(setKm(null)) });
+  const radiusUpdate = useRadiusUpdate({ onUpdated: () => dispatch(setDistanceKm(null)) });
   const km = Math.min(selectedKm ?? user.radiusKm, tripCity ? MAX_DISTANCE_KM : user.radiusKm);
   const homeCity = user.lat === null ? null : { name: user.city, lat: user.lat, lon: user.lon };
 
@@ -18,7 +18,7 @@ export function useEventArea() {
     if (!tripCity && nextKm > user.radiusKm) {
       radiusUpdate.submit(nextKm);
     } else {
-      dispatch(setKm(nextKm === user.radiusKm ? null : nextKm));
+      dispatch(setDistanceKm(nextKm === user.radiusKm ? null : nextKm));
     }
   }
 

@@ -21,8 +21,8 @@ function buildInvitePage({ match, locale, now }) {
   const texts = INVITE_PAGE_TEXTS[locale];
   const { formats, unknownPlace } = MATCH_TEXTS[locale];
   const dateOptions = { locale, timeZone: match.creatorTimeZone };
-  const when = formatDateTime(match.scheduledAt, dateOptions);
-  const description = `${when} · ${match.place ?? unknownPlace}`;
+  const dateTime = formatDateTime(match.scheduledAt, dateOptions);
+  const description = `${dateTime} · ${match.place ?? unknownPlace}`;
   const formatTitle = match.scheduledAt > now ? texts.formatUpcomingTitle : texts.formatPlayedTitle;
   const title = formatTitle(match.creator.displayName);
 

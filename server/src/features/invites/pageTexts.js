@@ -2,7 +2,8 @@ export const INVITE_PAGE_TEXTS = {
   en: {
     formatUpcomingTitle: (name) => `${name} invites you to play tennis`,
     formatPlayedTitle: (name) => `Did you play tennis with ${name}?`,
-    formatExpiry: (when) => `The first to accept plays. The invitation works until ${when}.`,
+    formatExpiry: (dateTime) =>
+      `The first to accept plays. The invitation works until ${dateTime}.`,
     badge: 'Match invitation',
     noteLabel: 'Note',
     codeLabel: 'Invite code',
@@ -31,7 +32,8 @@ export const INVITE_PAGE_TEXTS = {
   es: {
     formatUpcomingTitle: (name) => `${name} te invita a jugar al tenis`,
     formatPlayedTitle: (name) => `¿Jugaste al tenis con ${name}?`,
-    formatExpiry: (when) => `Juega quien acepte primero. La invitación vale hasta el ${when}.`,
+    formatExpiry: (dateTime) =>
+      `Juega quien acepte primero. La invitación vale hasta el ${dateTime}.`,
     badge: 'Invitación a un partido',
     noteLabel: 'Nota',
     codeLabel: 'Código de invitación',

@@ -2,7 +2,7 @@ import { createProblem } from '../../problems/index.js';
 import { getHeadingKind } from './headings.js';
 import { isNameLike } from './nameCells.js';
 import { hasDigit, hasMemberNumbers } from './numberColumn.js';
-import { isMostly, listFilledCells } from './tableRows.js';
+import { listFilledCells, matchesMajority } from './tableRows.js';
 
 const SHORT_NUMBER_PATTERN = /^[a-z]{0,3}-?\d{1,6}$/i;
 const SINGLE_WORD_PATTERN = /^\p{L}+$/u;
@@ -18,7 +18,7 @@ function listColumnKinds(headings, rows) {
     if (kind === 'surname' && headingKinds[columnIndex - 1] === 'surname') {
       return 'secondSurname';
     }
-    return kind === 'person' && !isMostly(cells, isNameLike) ? 'number' : kind;
+    return kind === 'person' && !matchesMajority(cells, isNameLike) ? 'number' : kind;
   });
 }
 
@@ -53,13 +53,15 @@ function findOnlyColumn({ headings, kinds, kind }) {
 function assertCompleteNames({ headings, rows, nameColumns }) {
   const hasSingleWordNames =
     nameColumns.length === 1 &&
-    isMostly(listFilledCells(rows, nameColumns[0]), (cell) => SINGLE_WORD_PATTERN.test(cell));
+    matchesMajority(listFilledCells(rows, nameColumns[0]), (cell) =>
+      SINGLE_WORD_PATTERN.test(cell),
+    );
 
   function isUnreadNamePart(columnIndex) {
     return (
       !nameColumns.includes(columnIndex) &&
       (hasSingleWordNames || !headings[columnIndex]) &&
-      isMostly(rows, ({ cells }) => isNameLike(cells[columnIndex] ?? ''))
+      matchesMajority(rows, ({ cells }) => isNameLike(cells[columnIndex] ?? ''))
     );
   }
 
@@ -97,9 +99,9 @@ function mapHeaderlessColumns(rows) {
   const numberColumns = [];
   for (let columnIndex = 0; columnIndex < columnCount; columnIndex += 1) {
     const cells = listFilledCells(rows, columnIndex);
-    if (isMostly(cells, (cell) => SHORT_NUMBER_PATTERN.test(cell))) {
+    if (matchesMajority(cells, (cell) => SHORT_NUMBER_PATTERN.test(cell))) {
       numberColumns.push(columnIndex);
-    } else if (isMostly(cells, isNameLike)) {
+    } else if (matchesMajority(cells, isNameLike)) {
       textColumns.push(columnIndex);
     }
   }

@@ -1,6 +1,6 @@
 import { getNameKey } from '../members/listedIdentity.js';
 import { hasPhoneNumber } from './nameCells.js';
-import { isMostly, listFilledCells } from './tableRows.js';
+import { listFilledCells, matchesMajority } from './tableRows.js';
 
 const MAX_SHARED_NUMBER_RATIO = 0.1;
 
@@ -34,7 +34,7 @@ function countSharedNumbers(rows, { columnIndex, nameColumns }) {
 export function hasMemberNumbers(rows, { columnIndex, nameColumns }) {
   const cells = listFilledCells(rows, columnIndex);
   return (
-    isMostly(cells, (cell) => hasDigit(cell) && !hasPhoneNumber(cell)) &&
+    matchesMajority(cells, (cell) => hasDigit(cell) && !hasPhoneNumber(cell)) &&
     !isRowCounter(cells) &&
     countSharedNumbers(rows, { columnIndex, nameColumns }) <= cells.length * MAX_SHARED_NUMBER_RATIO
   );

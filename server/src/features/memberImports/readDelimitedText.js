@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { createProblem } from '../../problems/index.js';
 import { findHeader } from './headings.js';
 import { MAX_COLUMNS, MAX_LEADING_ROWS, MAX_LIST_BYTES } from './limits.js';
-import { appendRow, isMostly } from './tableRows.js';
+import { appendRow, matchesMajority } from './tableRows.js';
 
 // A list with no tab stays one column under the first delimiter, so a tie splits no name.
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -34,7 +34,7 @@ function isSurnameCommaName(cells) {
 }
 
 function splitsMostRows({ delimiter, rows }) {
-  return isMostly(
+  return matchesMajority(
     rows,
     ({ cells }) => cells.length > 1 && !(delimiter === ',' && isSurnameCommaName(cells)),
   );

@@ -1,6 +1,6 @@
 import { findHeader, isTitleRow } from './headings.js';
 import { hasListMarker } from './nameCells.js';
-import { isMostly } from './tableRows.js';
+import { matchesMajority } from './tableRows.js';
 
 // Three digits or more: a list that counts its lines starts with fewer.
 const NUMBER_AND_NAME_PATTERN = /^(\d{3,6})[ .:–-]+(\p{L}.*)$/u;
@@ -15,7 +15,7 @@ function isListItem({ cells }) {
 
 /** In a numbered or bulleted message, every line above the first item is an introduction. */
 function removeTitleRows(rows) {
-  const firstRowIndex = isMostly(rows, isListItem)
+  const firstRowIndex = matchesMajority(rows, isListItem)
     ? rows.findIndex(isListItem)
     : rows.findIndex((row) => !isTitleRow(row));
   return firstRowIndex === -1 ? [] : rows.slice(firstRowIndex);

@@ -27,6 +27,6 @@ export function listFilledCells(rows, columnIndex) {
   return rows.map(({ cells }) => cells[columnIndex]).filter(Boolean);
 }
 
-export function isMostly(items, predicate) {
+export function matchesMajority(items, predicate) {
   return items.filter(predicate).length > items.length / 2;
 }

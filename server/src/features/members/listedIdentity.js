@@ -2,7 +2,7 @@ import { normalizeSearchText } from '../../utils/text.js';
 import { extractWords } from './nameMatching.js';
 
 /** Spreadsheets drop leading zeros, so "0012" and "12" are the same member number. */
-export function getNumberKey(memberNumber) {
+function getNumberKey(memberNumber) {
   return memberNumber ? memberNumber.toLowerCase().replace(/^0+(?=.)/, '') : null;
 }
 

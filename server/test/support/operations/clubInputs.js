@@ -4,14 +4,14 @@ import { MULTIPART_TYPE } from './sendRequest.js';
 
 const MADRID_COORDINATES = { lat: 40.42, lon: -3.7 };
 
-export function buildClubInputs({ club, clubInvitation, joinRequest, friend, stranger }) {
+export function buildClubInputs({ club, clubInvitation, joinRequest, friend, unrelatedPlayer }) {
   const path = { id: club.id };
   const invitationInput = { path: { ...path, invitationId: clubInvitation.id } };
-  const codeInput = { path: { code: clubInvitation.code }, user: stranger };
+  const codeInput = { path: { code: clubInvitation.code }, user: unrelatedPlayer };
   const memberPath = { ...path, userId: friend.id };
-  const text = `Name\n${stranger.displayName}\nElena Soto`;
+  const text = `Name\n${unrelatedPlayer.displayName}\nElena Soto`;
   const file = new Blob([text]);
-  const selections = [{ rowNumber: 2, userId: stranger.id }];
+  const selections = [{ rowNumber: 2, userId: unrelatedPlayer.id }];
   return {
     createClubRequest: {
       body: {
@@ -40,7 +40,7 @@ export function buildClubInputs({ club, clubInvitation, joinRequest, friend, str
     },
     decideAllJoinRequests: { path, body: { decision: 'approve', createdUntil: SATURDAY_10_00 } },
     listMembers: { path },
-    addMembers: { path, body: { userIds: [stranger.id] } },
+    addMembers: { path, body: { userIds: [unrelatedPlayer.id] } },
     getMember: { path: memberPath },
     updateMember: { path: memberPath, body: { memberNumber: '17' } },
     removeMember: { path: memberPath },

@@ -18,7 +18,7 @@ import { createNamedUsers, createTestComment } from '../socialFixtures.js';
 import { createTestBlock, createTestFriendship } from '../userFixtures.js';
 
 async function createPlayerFixtures(server) {
-  const [user, friend, requester, stranger, blockedPlayer] = await createNamedUsers(
+  const [user, friend, requester, unrelatedPlayer, blockedPlayer] = await createNamedUsers(
     server,
     'Carmen Ruiz',
     'Ana Soler',
@@ -31,7 +31,7 @@ async function createPlayerFixtures(server) {
   await createTestBlock(server, user, blockedPlayer);
   const recoveryCode = await createRecoveryCode(server.context, { userId: user.id });
   const { challengeId } = await createChallenge(server.context, { purpose: 'registration' });
-  return { user, friend, requester, stranger, blockedPlayer, recoveryCode, challengeId };
+  return { user, friend, requester, unrelatedPlayer, blockedPlayer, recoveryCode, challengeId };
 }
 
 async function createClubFixtures(server, { user, friend }) {

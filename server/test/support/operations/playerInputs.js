@@ -17,7 +17,7 @@ export function buildAccountInputs({ user, recoveryCode, challengeId }) {
   };
 }
 
-export function buildPlayerInputs({ friend, requester, stranger, blockedPlayer }) {
+export function buildPlayerInputs({ friend, requester, unrelatedPlayer, blockedPlayer }) {
   const friendInput = { path: { id: friend.id } };
   return {
     listPlayers: [{ query: { overlap: false } }, { query: { overlap: true } }, NAME_SEARCH],
@@ -26,7 +26,7 @@ export function buildPlayerInputs({ friend, requester, stranger, blockedPlayer }
     listPlayerTrophies: friendInput,
     listRanking: ['all', 'level', 'radius'].map((scope) => ({ query: { scope } })),
     listFriendCandidates: NAME_SEARCH,
-    addFriend: { path: { userId: stranger.id } },
+    addFriend: { path: { userId: unrelatedPlayer.id } },
     removeFriend: { path: { userId: friend.id } },
     acceptFriendRequest: { path: { userId: requester.id } },
     blockPlayer: { path: { userId: friend.id } },

@@ -10,6 +10,7 @@ import { listRadiusOptions } from '../../profile';
 import { useInviteFriendAction } from '../useInviteFriendAction';
 import { PlayerListSkeleton } from './PlayerList';
 
+// semi_pro is adjacent to both other levels.
 const ALL_LEVELS = { level: 'semi_pro', includeAdjacentLevels: true };
 
 /** Offers to widen the search. With nobody of any level in range, it leads with an invitation. */
