@@ -150,10 +150,14 @@ export async function releaseMatchBooking(
  * `startRanges`. Each range is `{ from, to }` and shorter than a day.
  */
 export async function listCourtOptions(context, { userId, startRanges }) {
+  const clubs = await listMemberClubs(context.db, { userId });
+  // Leaving a club cancels the future bookings there, so a player with no club has none.
+  if (clubs.length === 0) return { bookings: [], freeSlots: [] };
+
   const now = context.clock.now();
   const futureBookings = await listFutureBookings(context.db, { userId, now });
   const freeSlots = [];
-  for (const club of await listMemberClubs(context.db, { userId })) {
+  for (const club of clubs) {
     const bookingCount = futureBookings.filter(({ clubId }) => clubId === club.id).length;
     if (bookingCount < MAX_FUTURE_BOOKINGS) {
       freeSlots.push(...(await listClubFreeSlots(context, { club, startRanges })));
