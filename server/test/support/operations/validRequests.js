@@ -20,15 +20,13 @@ export async function createValidRequests(server) {
   const fixtures = await createOperationFixtures(server);
   const inputs = Object.assign({}, ...INPUT_BUILDERS.map((buildInputs) => buildInputs(fixtures)));
   return operations.flatMap((operation) =>
-    [inputs[operation.operationId] ?? {}]
-      .flat()
-      .map((input) => ({
-        operation,
-        label: 'valid input',
-        user: fixtures.user,
-        mediaType: JSON_TYPE,
-        path: {},
-        ...input,
-      })),
+    [inputs[operation.operationId] ?? {}].flat().map((input) => ({
+      operation,
+      label: 'valid input',
+      user: fixtures.user,
+      mediaType: JSON_TYPE,
+      path: {},
+      ...input,
+    })),
   );
 }
