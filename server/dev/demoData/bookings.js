@@ -1,12 +1,8 @@
 import { createBooking } from '../../src/features/bookings/service.js';
 import { createCourt } from '../../src/features/courts/service.js';
-import {
-  addDays,
-  convertToInstant,
-  getLocalDay,
-  listSlots,
-} from '../../src/features/courts/slots.js';
+import { addDays, convertToInstant, listSlots } from '../../src/features/courts/slots.js';
 import { addMilliseconds, MINUTE_MS } from '../../src/utils/dates.js';
+import { getLocalDay } from '../../src/utils/wallClock.js';
 import { cancelBooking } from '../../src/workflows/cancelBooking.js';
 import { closeCourts } from '../../src/workflows/closeCourts.js';
 import { createFixedClock } from '../fixedClock.js';

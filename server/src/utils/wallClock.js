@@ -1,5 +1,5 @@
 import { IANAZone } from 'luxon';
-import { MINUTE_MS } from './dates.js';
+import { MINUTE_MS, toUtcDate } from './dates.js';
 import { memoize } from './memoize.js';
 
 // A wall-clock time is held as the epoch milliseconds of the UTC instant with the same digits.
@@ -28,4 +28,9 @@ export function toWallClockMs(instantMs, timeZone) {
 export function toInstantMs(wallClockMs, timeZone) {
   const estimatedInstantMs = wallClockMs - getOffsetMs(wallClockMs, timeZone);
   return wallClockMs - getOffsetMs(estimatedInstantMs, timeZone);
+}
+
+/** Returns the date ('YYYY-MM-DD') on which `instant` falls in `timeZone`. */
+export function getLocalDay(instant, timeZone) {
+  return toUtcDate(new Date(toWallClockMs(instant.getTime(), timeZone)));
 }

@@ -7,9 +7,8 @@ import {
   requestCancellation,
   requestClosure,
 } from '../support/bookingFixtures.js';
-import { addTestMember, createTestClub } from '../support/clubFixtures.js';
+import { NON_ADMIN_FACTORIES } from '../support/clubFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createTestUser } from '../support/userFixtures.js';
 
 const server = setUpTestServer();
 
@@ -37,21 +36,15 @@ const ADMIN_REQUESTS = {
     requestCancellation(server, { booking, user, reason: 'Rain' }),
 };
 
-const CALLER_FACTORIES = {
-  'a non-member': () => createTestUser(server),
-  'a plain member': (club) => addTestMember(server, { club }),
-  "another club's admin": async () => (await createTestClub(server)).admin,
-};
-
 for (const [operationName, sendRequest] of Object.entries(ADMIN_REQUESTS)) {
-  for (const [callerName, createCaller] of Object.entries(CALLER_FACTORIES)) {
+  for (const [callerName, createCaller] of Object.entries(NON_ADMIN_FACTORIES)) {
     test(`${operationName} returns 403 to ${callerName}`, async () => {
       const fixtures = await createTestClubWithBooking(server);
       const { club, court, admin } = fixtures;
       const start = getMadridInstant('11:00');
       const { body: closure } = await requestClosure(server, { court, user: admin, start });
 
-      await sendRequest(await createCaller(club), { ...fixtures, closure }).expect(403);
+      await sendRequest(await createCaller(server, club), { ...fixtures, closure }).expect(403);
     });
   }
 }

@@ -7,9 +7,9 @@ import {
   createTestClub,
   createTestInvitation,
   createTestJoinRequest,
+  NON_ADMIN_FACTORIES,
 } from '../support/clubFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createTestUser } from '../support/userFixtures.js';
 
 const server = setUpTestServer();
 
@@ -26,12 +26,6 @@ const BODIES_BY_OPERATION = {
   importMembers: { text: 'Ana Gil', selections: [] },
 };
 const QUERIES_BY_OPERATION = { listMemberCandidates: { name: 'ana' } };
-
-const CALLER_FACTORIES = {
-  'a non-member': () => createTestUser(server),
-  'a plain member': (club) => addTestMember(server, { club }),
-  "another club's admin": async () => (await createTestClub(server)).admin,
-};
 
 /** Reads the contract, so that a new route under /clubs/{id} is tested without being listed here. */
 function listAdminOperations(fragmentName) {
@@ -67,11 +61,11 @@ function sendRequest({ path, method, operationId }, { caller, pathParams }) {
 const adminOperations = FRAGMENT_NAMES.flatMap(listAdminOperations);
 
 for (const operation of adminOperations) {
-  for (const [callerName, createCaller] of Object.entries(CALLER_FACTORIES)) {
+  for (const [callerName, createCaller] of Object.entries(NON_ADMIN_FACTORIES)) {
     test(`${operation.operationId} returns 403 NOT_CLUB_ADMIN for ${callerName}`, async () => {
       const club = await createTestClub(server);
       const pathParams = await createPathParams(club);
-      const caller = await createCaller(club);
+      const caller = await createCaller(server, club);
 
       const { body } = await sendRequest(operation, { caller, pathParams }).expect(403);
 

@@ -63,3 +63,10 @@ export async function listClubItems(server, club, path, query = {}) {
 export function listNotificationTitles(server, user) {
   return fetchItemValues(server, user, '/notifications', 'title');
 }
+
+/** Each function of `(server, club)` creates a user with no admin rights in `club`. */
+export const NON_ADMIN_FACTORIES = {
+  'a non-member': (server) => createTestUser(server),
+  'a plain member': (server, club) => addTestMember(server, { club }),
+  "another club's admin": async (server) => (await createTestClub(server)).admin,
+};

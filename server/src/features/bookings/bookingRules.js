@@ -1,5 +1,6 @@
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../utils/dates.js';
-import { addDays, getLocalDay } from '../courts/slots.js';
+import { getLocalDay } from '../../utils/wallClock.js';
+import { addDays } from '../courts/slots.js';
 
 export const MAX_FUTURE_BOOKINGS = 2;
 export const CANCELLATION_CUTOFF_MINUTES = 120;
@@ -18,7 +19,7 @@ export function canMemberCancel(booking, now) {
   return booking.state === 'booked' && now <= getCancellationDeadline(booking.start);
 }
 
-export function getReminderTime(start) {
+function getReminderTime(start) {
   return addMilliseconds(start, -HOUR_MS);
 }
 

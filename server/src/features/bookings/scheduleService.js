@@ -1,6 +1,7 @@
 import { formatInstant, isWithinRange } from '../../utils/dates.js';
+import { getLocalDay } from '../../utils/wallClock.js';
 import { assertClubAdmin, assertClubMember } from '../clubs/service.js';
-import { getDayPeriod, getLocalDay } from '../courts/slots.js';
+import { getDayPeriod } from '../courts/slots.js';
 import {
   CANCELLATION_CUTOFF_MINUTES,
   getLastBookableDay,

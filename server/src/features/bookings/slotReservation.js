@@ -1,6 +1,7 @@
 import { createProblem } from '../../problems/index.js';
+import { getLocalDay } from '../../utils/wallClock.js';
 import { lockCourtForBooking } from '../courts/queries.js';
-import { findSlot, getDayPeriod, getLocalDay } from '../courts/slots.js';
+import { findSlot, getDayPeriod } from '../courts/slots.js';
 import {
   BOOKING_WINDOW_DAYS,
   getLastBookableDay,

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 
-import { addDays, getLocalDay } from './slots.js';
+import { getLocalDay } from '../../utils/wallClock.js';
+import { addDays } from './slots.js';
 
 const MAX_CLOSURE_DAYS_AHEAD = 366;
 

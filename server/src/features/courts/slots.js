@@ -2,18 +2,13 @@ import { DateTime, Duration } from 'luxon';
 
 import { addMilliseconds, DAY_MS, MINUTE_MS, toUtcDate } from '../../utils/dates.js';
 import { memoize } from '../../utils/memoize.js';
-import { toWallClockMs } from '../../utils/wallClock.js';
+import { getLocalDay } from '../../utils/wallClock.js';
 
 // A day view converts two times for each court, which uncached costs more than its query.
 const parseWallClockTime = memoize((key) => {
   const [dateTime, zone] = key.split(' ');
   return DateTime.fromISO(dateTime, { zone }).toMillis();
 });
-
-/** Returns the date ('YYYY-MM-DD') on which `instant` falls in `timeZone`. */
-export function getLocalDay(instant, timeZone) {
-  return toUtcDate(new Date(toWallClockMs(instant.getTime(), timeZone)));
-}
 
 export function addDays(day, dayCount) {
   return toUtcDate(addMilliseconds(day, dayCount * DAY_MS));

@@ -1,6 +1,7 @@
 import { runInTransaction } from '../../database/transaction.js';
 import { enqueueJobs } from '../../jobs/enqueueJob.js';
 import { addMilliseconds, DAY_MS } from '../../utils/dates.js';
+import { getLocalDay } from '../../utils/wallClock.js';
 import { notifyUsers } from '../notifications/service.js';
 import {
   claimDigests,
@@ -8,7 +9,7 @@ import {
   listEventsCreatedBetween,
   listRecipientBatches,
 } from './digestQueries.js';
-import { calculateDigestDay, calculateDigestTime, getLocalDay } from './eventTimes.js';
+import { calculateDigestDay, calculateDigestTime } from './eventTimes.js';
 import { buildNotificationData } from './notificationTypes.js';
 import { findEvent } from './queries.js';
 

@@ -9,10 +9,6 @@ function convertToLocal(instant, timeZone) {
   return DateTime.fromJSDate(instant, { zone: timeZone });
 }
 
-export function getLocalDay(instant, timeZone) {
-  return convertToLocal(instant, timeZone).toISODate();
-}
-
 /** An event without `endsAt` runs until the midnight that follows `startsAt` in `timeZone`. */
 export function calculateListedUntil({ startsAt, endsAt, timeZone }) {
   return endsAt ?? convertToLocal(startsAt, timeZone).plus({ days: 1 }).startOf('day').toJSDate();
