@@ -28,7 +28,12 @@ export function createRealtime(context) {
     attach: (httpServer) => io.attach(httpServer),
     emit: ({ rooms, event, payload }) => io.to(rooms).emit(event, payload),
     disconnect: ({ room }) => io.in(room).disconnectSockets(true),
-    leaveRoom: ({ userId, room }) => io.in(getUserRoom(userId)).socketsLeave(room),
+    leaveRoom({ userId, room }) {
+      const userSockets = io.in(getUserRoom(userId));
+      // Without `local`, this process's sockets leave only after a database round trip.
+      userSockets.local.socketsLeave(room);
+      userSockets.socketsLeave(room);
+    },
     /** Closes the sockets and the HTTP server, which first finishes its open requests. */
     async close() {
       await io.close();
